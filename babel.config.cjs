@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // Zod re-exports namespaces, which the preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
+};
