@@ -1,0 +1,10 @@
+export const MAX_DATES = 2;
+export const MAX_SLOTS_PER_DATE = 3;
+export const MAX_PARTY_SIZE = 4;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_REASON_LENGTH = 300;
+export const MAX_OPEN_REQUESTS = 10;
+export const MAX_SUGGESTED_TIMES = 3;
+export const MAX_DAYS_AHEAD = 90;
+export const NOTICE_HOURS = 3;
+export const DEFAULT_DURATION_MIN = 60;
