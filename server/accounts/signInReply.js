@@ -1,0 +1,33 @@
+import {SESSION_IDLE_MS} from './sessions.js';
+
+export const REFRESH_COOKIE = 'ongi_refresh';
+
+// Another site cannot make a browser send this header, so it also stops forged calls.
+const usesCookie = request => request.headers['ongi-token-store'] === 'cookie';
+
+const cookieOptions = ({server}) => ({
+  httpOnly: true,
+  sameSite: 'strict',
+  secure: server.settings.PUBLIC_URL.startsWith('https:'),
+  path: '/auth',
+});
+
+export const presentedRefreshToken = request =>
+  usesCookie(request)
+    ? request.cookies[REFRESH_COOKIE]
+    : request.body.refreshToken;
+
+/** A browser gets its refresh token as a cookie that scripts cannot read. */
+export function signInReply(reply, user, {accessToken, refreshToken}) {
+  if (!usesCookie(reply.request)) {
+    return {accessToken, refreshToken, user};
+  }
+  reply.setCookie(REFRESH_COOKIE, refreshToken, {
+    ...cookieOptions(reply),
+    maxAge: SESSION_IDLE_MS / 1000,
+  });
+  return {accessToken, user};
+}
+
+export const clearRefreshCookie = reply =>
+  reply.clearCookie(REFRESH_COOKIE, cookieOptions(reply));

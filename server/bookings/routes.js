@@ -1,0 +1,105 @@
+import {
+  requestSchema,
+  travelerCancelSchema,
+} from '@ongi/rules/bookings/schemas';
+import {STATUSES} from '@ongi/rules/bookings/vocabulary';
+import {choice} from '@ongi/rules/fields';
+import {sql, when} from '../database/sql.js';
+import {idParams} from '../http/input.js';
+import {pageOf, pageQuery, sortKey} from '../http/paging.js';
+import {placeDetail} from '../places/detail.js';
+import {changeBooking} from './changes.js';
+import {withHistory} from './history.js';
+import {
+  bookingColumns,
+  findBooking,
+  hasStatus,
+  ownedBy,
+  presentBooking,
+  presentPage,
+} from './records.js';
+import {requestBooking} from './requests.js';
+import {retryHeaders, writeOnce} from './retries.js';
+
+export default async function bookingRoutes(app) {
+  const findOwn = ({params, user}) =>
+    findBooking(app.db, params.id, ownedBy(user));
+
+  app.post('/bookings', {
+    config: {access: 'traveler'},
+    schema: {
+      summary: 'Request a visit, or a change of time',
+      headers: retryHeaders,
+      body: requestSchema,
+    },
+    async handler(request, reply) {
+      const booking = await writeOnce(app, request, retry =>
+        requestBooking(app, request.user, request.body, retry),
+      );
+      reply.code(201);
+      return presentBooking(app, booking);
+    },
+  });
+
+  app.get('/bookings', {
+    config: {access: 'signedIn'},
+    schema: {
+      summary: 'My bookings, newest first',
+      querystring: pageQuery(sortKey.seq).extend({
+        status: choice(STATUSES).optional(),
+      }),
+    },
+    async handler({user, query: {status, cursor, limit}}) {
+      const rows = await app.db.many(sql`
+        select ${bookingColumns} from bookings b
+        where ${ownedBy(user)}
+          ${when(status, sql`and ${hasStatus(status, app.clock.now())}`)}
+          ${when(cursor, sql`and b.seq < ${cursor?.[0]}`)}
+        order by b.seq desc limit ${limit + 1}`);
+      return presentPage(
+        app,
+        pageOf(rows, limit, ({seq}) => [seq]),
+      );
+    },
+  });
+
+  app.get('/bookings/:id', {
+    config: {access: 'signedIn'},
+    schema: {summary: 'One of my bookings, with its history', params: idParams},
+    handler: async request =>
+      withHistory(app, await presentBooking(app, await findOwn(request))),
+  });
+
+  app.get('/bookings/:id/place', {
+    config: {access: 'signedIn'},
+    schema: {
+      summary: "A booking's place and programs, published or not",
+      params: idParams,
+    },
+    async handler(request) {
+      const {placeId, programId} = await findOwn(request);
+      return placeDetail(app, await app.catalog.place(placeId), programId);
+    },
+  });
+
+  app.post('/bookings/:id/cancel', {
+    config: {access: 'signedIn'},
+    schema: {
+      summary: 'Cancel one of my bookings',
+      params: idParams,
+      headers: retryHeaders,
+      body: travelerCancelSchema,
+    },
+    async handler(request) {
+      const booking = await findOwn(request);
+      const canceled = await writeOnce(app, request, retry =>
+        changeBooking(app, booking, {
+          action: 'travelerCancel',
+          input: request.body,
+          retry,
+        }),
+      );
+      return presentBooking(app, canceled);
+    },
+  });
+}

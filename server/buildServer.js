@@ -1,0 +1,67 @@
+import multipart from '@fastify/multipart';
+import Fastify, {LogController} from 'fastify';
+import accounts from './accounts/index.js';
+import admin from './admin/index.js';
+import bookings from './bookings/index.js';
+import desk from './desk/index.js';
+import feedback from './feedback/index.js';
+import {guardRoutes} from './http/access.js';
+import browserBuild from './http/browserBuild.js';
+import {loggableError, sendError, sendNotFound} from './http/errors.js';
+import {addCommonHeaders} from './http/headers.js';
+import health from './http/health.js';
+import {readInputWithZod} from './http/input.js';
+import live from './live/index.js';
+import maps from './maps/index.js';
+import notifications from './notifications/index.js';
+import photos from './photos/index.js';
+import places from './places/index.js';
+import reviews from './reviews/index.js';
+import {addServices} from './services.js';
+import sheets from './sheets/index.js';
+
+const MAX_BODY_BYTES = 128 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+const subjects = [
+  health,
+  accounts,
+  places,
+  maps,
+  photos,
+  bookings,
+  desk,
+  notifications,
+  live,
+  reviews,
+  feedback,
+  admin,
+  sheets,
+];
+
+/** Builds the server on a migrated database. It neither listens nor runs jobs yet. */
+export async function buildServer({settings, clock, browserBuildDir}) {
+  const app = Fastify({
+    logger: {level: settings.LOG_LEVEL, serializers: {err: loggableError}},
+    // A URL can hold what somebody searched for.
+    logController: new LogController({disableRequestLogging: true}),
+    trustProxy: settings.TRUST_PROXY ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+  await addServices(app, {settings, clock});
+
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(sendNotFound);
+  readInputWithZod(app);
+  addCommonHeaders(app);
+  guardRoutes(app);
+
+  app.register(multipart);
+  subjects.forEach(subject => app.register(subject));
+  if (browserBuildDir) {
+    app.register(browserBuild, {dir: browserBuildDir});
+  }
+  return app;
+}

@@ -1,0 +1,130 @@
+import {camelCase} from 'change-case';
+import pg from 'pg';
+
+const POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 12_000;
+// Queries built from optional fields have many shapes; the rest run unprepared.
+const MAX_PREPARED_STATEMENTS = 500;
+
+const {DATE, TIMESTAMPTZ} = pg.types.builtins;
+const DATE_ARRAY = 1182;
+const TEXT_ARRAY = 1009;
+
+// Dates and instants come back as the strings that the API and the rules use.
+const types = new pg.TypeOverrides();
+const parseInstant = pg.types.getTypeParser(TIMESTAMPTZ);
+types.setTypeParser(TIMESTAMPTZ, text => parseInstant(text).toISOString());
+types.setTypeParser(DATE, text => text);
+types.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY));
+
+const statementNames = new Map();
+
+function statementName(text) {
+  if (
+    !statementNames.has(text) &&
+    statementNames.size < MAX_PREPARED_STATEMENTS
+  ) {
+    statementNames.set(text, `ongi_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+const fieldNames = Object.create(null);
+const fieldName = ({name}) => (fieldNames[name] ??= camelCase(name));
+
+export class DatabaseUnavailable extends Error {
+  constructor(cause) {
+    super(`The database is unavailable (${cause.message || cause.code})`, {
+      cause,
+    });
+  }
+}
+
+// SQLSTATE classes: connection, rollback, resources, operator intervention.
+const isOutage = error =>
+  !(error instanceof pg.DatabaseError) || /^(08|40|53|57)/.test(error.code);
+
+async function fetchRecords(client, {text, values}) {
+  try {
+    const name = statementName(text);
+    const {rows, fields} = await client.query({
+      name,
+      text,
+      values,
+      rowMode: 'array',
+    });
+    const names = fields.map(fieldName);
+    return rows.map(row => {
+      const record = {};
+      names.forEach((field, index) => (record[field] = row[index]));
+      return record;
+    });
+  } catch (error) {
+    throw isOutage(error) ? new DatabaseUnavailable(error) : error;
+  }
+}
+
+const querier = many => ({many, one: async query => (await many(query))[0]});
+
+export function createPool(databaseUrl, options) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    ...options,
+  });
+  // A cut connection fails its own query and the pool opens another. Without
+  // these listeners it would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}
+
+/** `many` and `one` take a `sql` query and give records with camelCase fields. */
+export function openDatabase(databaseUrl) {
+  const pool = createPool(databaseUrl, {
+    max: POOL_SIZE,
+    query_timeout: QUERY_TIMEOUT_MS,
+    types,
+  });
+
+  async function withClient(work) {
+    const client = await pool.connect().catch(error => {
+      throw new DatabaseUnavailable(error);
+    });
+    let broken = false;
+    try {
+      return await work(client);
+    } catch (error) {
+      broken = error instanceof DatabaseUnavailable;
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  const transaction = work =>
+    withClient(async client => {
+      const tx = querier(query => fetchRecords(client, query));
+      // Code that opens its own transaction can so be part of a larger one.
+      tx.transaction = innerWork => innerWork(tx);
+      await tx.many({text: 'begin'});
+      try {
+        const result = await work(tx);
+        await tx.many({text: 'commit'});
+        return result;
+      } catch (error) {
+        if (!(error instanceof DatabaseUnavailable)) {
+          await tx.many({text: 'rollback'});
+        }
+        throw error;
+      }
+    });
+
+  return {
+    ...querier(query => withClient(client => fetchRecords(client, query))),
+    transaction,
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,23 @@
+import {found} from '@ongi/rules/refusals';
+import {bookingColumns} from '../bookings/records.js';
+import {sql} from '../database/sql.js';
+
+/** Bookings with what a desk is told of the traveler. Conditions follow it. */
+export const selectDeskBookings = sql`
+  select ${bookingColumns},
+    (select json_build_object('displayName', display_name, 'country', country, 'phone', phone)
+      from users where id = b.traveler_id) as traveler,
+    (select confirmed_start from bookings where id = b.replaces_id) as replaces_start`;
+
+export const placeHasStaff = sql`exists (select from users where place_id = b.place_id)`;
+
+/** Staff reach their own place's bookings, and curators any. */
+export const reachableBy = user =>
+  user.role === 'curator' ? sql`true` : sql`b.place_id = ${user.placeId}`;
+
+export const findDeskBooking = async (db, id, user) =>
+  found(
+    await db.one(sql`
+      ${selectDeskBookings}, ${placeHasStaff} as place_has_staff
+      from bookings b where b.id = ${id} and ${reachableBy(user)}`),
+  );

@@ -1,0 +1,44 @@
+import {Refusal, refusals} from '@ongi/rules/refusals';
+import {DatabaseUnavailable} from '../database/database.js';
+
+function refusalFor(error) {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (error instanceof DatabaseUnavailable) {
+    return new Refusal(refusals.unavailable);
+  }
+  if (error.statusCode === 413) {
+    return new Refusal(refusals.tooLarge);
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new Refusal({...refusals.invalid, message: error.message});
+  }
+  return new Refusal(refusals.broken);
+}
+
+export function sendError(error, request, reply) {
+  const refusal = refusalFor(error);
+  if (refusal.status >= 500) {
+    request.log.error({err: error, route: request.routeOptions.url});
+  }
+  if (refusal.details.retryAfterSeconds) {
+    reply.header('retry-after', refusal.details.retryAfterSeconds);
+  }
+  return reply
+    .code(refusal.status)
+    .type('application/json')
+    .header('cache-control', 'no-store')
+    .send(refusal.toJSON());
+}
+
+export const sendNotFound = (request, reply) =>
+  sendError(new Refusal(refusals.notFound), request, reply);
+
+/** An error's other properties can quote a row or a request, notes included. */
+export const loggableError = ({name, code, message, stack}) => ({
+  type: name,
+  code,
+  message,
+  stack,
+});

@@ -1,0 +1,46 @@
+import {readFileSync} from 'node:fs';
+import Mustache from 'mustache';
+import nodemailer from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+const template = name => readFileSync(new URL(name, import.meta.url), 'utf8');
+const htmlLetter = template('letter.html.mustache');
+const textLetter = template('letter.txt.mustache');
+
+export function createMailer({SMTP_URL, MAIL_FROM}) {
+  const transport = nodemailer.createTransport({
+    url: SMTP_URL,
+    pool: true,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+
+  return {
+    /**
+     * A letter is `{language, subject, heading, paragraphs}` with, at will, `code`,
+     * `facts: [{label, value}]`, `action: {label, url}`, `footnote` and `icalEvent`.
+     * Call it from a job: it throws when another try could help.
+     */
+    async send(address, letter) {
+      try {
+        await transport.sendMail({
+          from: MAIL_FROM,
+          to: {address},
+          subject: letter.subject,
+          html: Mustache.render(htmlLetter, letter),
+          text: Mustache.render(textLetter, letter, {}, {escape: String}),
+          icalEvent: letter.icalEvent,
+        });
+      } catch ({code, command, responseCode}) {
+        const addressIsRefused = command === 'RCPT TO' && responseCode >= 500;
+        if (!addressIsRefused) {
+          // The mail server's own words would carry the address into logs and jobs.
+          throw new Error(`Sending mail failed: ${code} ${responseCode ?? ''}`);
+        }
+      }
+    },
+    close: () => transport.close(),
+  };
+}

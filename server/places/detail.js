@@ -1,0 +1,4 @@
+import {placeForTravelers} from './records.js';
+
+export const placeDetail = async (app, place, bookedProgramId) =>
+  placeForTravelers(place, bookedProgramId);

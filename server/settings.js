@@ -1,0 +1,60 @@
+import {z} from '@ongi/rules/fields';
+import {accountSettings} from './accounts/settings.js';
+import {pushSettings} from './notifications/settings.js';
+
+export class SettingsError extends Error {}
+
+const address = (protocol, error) => z.url({protocol, error});
+
+const secretAdvice = 'a random text of 32 characters or more';
+const databaseAdvice =
+  "PostgreSQL's address, like postgres://user:password@host/ongi";
+const portAdvice = 'a port number';
+
+// Each message completes "Set NAME to …".
+const settingsSchema = z.object({
+  DATABASE_URL: z
+    .string(databaseAdvice)
+    .regex(/^postgres(ql)?:\/\//, databaseAdvice),
+  SECRET: z.string(secretAdvice).min(32, secretAdvice),
+  PUBLIC_URL: address(
+    /^https?$/,
+    'the address that people reach this server at, like https://ongi.example',
+  ).transform(url => url.replace(/\/+$/, '')),
+  SMTP_URL: address(
+    /^smtps?$/,
+    "the mail server's address, like smtps://user:password@host",
+  ),
+  MAIL_FROM: z.string(
+    'the sender of e-mails, like "Ongi <hello@ongi.example>"',
+  ),
+  PHOTO_DIR: z.string('the folder that keeps photos'),
+  PORT: z.coerce
+    .number(portAdvice)
+    .int(portAdvice)
+    .min(0, portAdvice)
+    .max(65535, portAdvice)
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  TRUST_PROXY: z.string().optional(),
+  MAP_TILES: z.string().optional(),
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info'], 'silent, error, warn or info')
+    .default('info'),
+  ...accountSettings,
+  ...pushSettings,
+});
+
+export function readSettings(environment) {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  const {success, data, error} = settingsSchema.safeParse(
+    Object.fromEntries(given),
+  );
+  if (!success) {
+    const steps = error.issues.map(
+      ({path, message}) => `${path[0]} to ${message}`,
+    );
+    throw new SettingsError(`Set ${steps.join('; ')}.`);
+  }
+  return data;
+}
