@@ -1,0 +1,5 @@
+export const authCalls = ({session}) => ({
+  signIn: credentials => session.signIn('/auth/login', credentials),
+  signOut: session.signOut,
+  settleSignOut: session.settleSignOut,
+});

@@ -1,0 +1,114 @@
+import {Refusal, refusals} from '@ongi/rules/refusals';
+import {withinTimeout} from './transport.js';
+
+const SIGN_OUT_OWED = 'signOutOwed';
+
+const isSignedOut = error => error.code === refusals.signedOut.code;
+
+/** Holds the tokens. Without `secrets`, the browser keeps the refresh token. */
+export function createSession({send, secrets, storage, emit}) {
+  let accessToken = null;
+  let userId = null;
+  let renewal = null;
+  // Moves on whenever the person changes, so a late reply cannot cross over.
+  let era = 0;
+
+  const post = (url, data) =>
+    withinTimeout(signal =>
+      send({
+        method: 'post',
+        url,
+        data,
+        signal,
+        headers: secrets ? {} : {'ongi-token-store': 'cookie'},
+      }),
+    );
+
+  const postRefreshToken = async url =>
+    post(url, {refreshToken: (await secrets?.read()) ?? undefined});
+
+  function forget() {
+    era += 1;
+    accessToken = userId = renewal = null;
+  }
+
+  async function keep(reply) {
+    if (userId && userId !== reply.user.id) {
+      forget();
+    }
+    accessToken = reply.accessToken;
+    userId = reply.user.id;
+    await secrets?.write(reply.refreshToken);
+  }
+
+  async function renew() {
+    const startedIn = era;
+    try {
+      if (await storage.getItem(SIGN_OUT_OWED)) {
+        throw new Refusal(refusals.signedOut);
+      }
+      const reply = await postRefreshToken('/auth/refresh');
+      if (era === startedIn) {
+        await keep(reply);
+        emit({type: 'user', user: reply.user});
+      }
+    } catch (error) {
+      if (isSignedOut(error) && era === startedIn) {
+        forget();
+        await secrets?.clear();
+        emit({type: 'expired'});
+      }
+      throw error;
+    } finally {
+      renewal = null;
+    }
+  }
+
+  /** Runs `attempt(accessToken)`, and once more after a shared refresh on a 401. */
+  async function withToken(attempt) {
+    const startedIn = era;
+    const tried = accessToken;
+    if (tried) {
+      try {
+        return await attempt(tried);
+      } catch (error) {
+        if (!isSignedOut(error)) {
+          throw error;
+        }
+      }
+    }
+    if (accessToken === tried) {
+      await (renewal ??= renew());
+    }
+    if (era !== startedIn) {
+      throw new Refusal(refusals.signedOut);
+    }
+    return attempt(accessToken);
+  }
+
+  /** Tells the server of a sign-out that it has not heard of yet. */
+  async function settleSignOut() {
+    if (await storage.getItem(SIGN_OUT_OWED)) {
+      await postRefreshToken('/auth/logout');
+      await secrets?.clear();
+      await storage.removeItem(SIGN_OUT_OWED);
+    }
+  }
+
+  return {
+    withToken,
+    settleSignOut,
+    /** Posts to any route that signs in, and gives the user. */
+    async signIn(url, credentials) {
+      await settleSignOut();
+      const reply = await post(url, credentials);
+      await keep(reply);
+      return reply.user;
+    },
+    /** Takes effect at once. Follow it with `settleSignOut`. */
+    async signOut() {
+      forget();
+      await storage.setItem(SIGN_OUT_OWED, 'yes');
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from './Button.jsx';
+import {EmptyState} from './EmptyState.jsx';
+import {useGoHome} from './navigation.js';
+import {Screen} from './Screen.jsx';
+
+/** A whole screen in place of one that cannot be shown. */
+export function DeadEnd({icon, titleKey, onRetry}) {
+  const {t} = useTranslation();
+  const goHome = useGoHome();
+  return (
+    <Screen>
+      <EmptyState icon={icon} title={t(titleKey)}>
+        <Button
+          label={t(onRetry ? 'common.retry' : 'common.goHome')}
+          onPress={onRetry ?? goHome}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

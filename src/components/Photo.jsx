@@ -1,0 +1,58 @@
+import {cardUrlOf, readPhotoUrl} from '@ongi/rules/photos';
+import {Image} from 'expo-image';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {palette, radius} from '../theme.js';
+import {Icon} from './Icon.jsx';
+import {useServerUrl} from './serverUrl.js';
+
+function placeholderOf(url) {
+  const placeholder = readPhotoUrl(url)?.placeholder;
+  return (
+    placeholder && {
+      thumbhash: placeholder.replace(/-/g, '+').replace(/_/g, '/'),
+    }
+  );
+}
+
+/**
+ * One of the server's pictures, sized by `style`: the card version unless `full`
+ * is set. With no `label` it counts as decoration.
+ */
+export const Photo = memo(function ServerPhoto({
+  url,
+  full,
+  label = '',
+  contentFit = 'cover',
+  style,
+}) {
+  const serverUrl = useServerUrl();
+  return (
+    <View aria-hidden={!label} style={[styles.frame, style]}>
+      {url ? (
+        <Image
+          source={{uri: serverUrl + (full ? url : cardUrlOf(url))}}
+          placeholder={placeholderOf(url)}
+          placeholderContentFit={contentFit}
+          contentFit={contentFit}
+          cachePolicy="memory-disk"
+          draggable={false}
+          alt={label}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="spa-outline" size={32} color="ornament" />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: palette.brandTint,
+  },
+});

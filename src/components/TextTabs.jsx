@@ -1,0 +1,52 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {palette, space} from '../theme.js';
+import {Tappable} from './Tappable.jsx';
+import {Text} from './Text.jsx';
+
+/** `tabs` are `{key, label, count}`. They share the width, and scroll when it runs out. */
+export function TextTabs({tabs, current, onSelect}) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.rule}
+      contentContainerStyle={styles.tabs}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({key, label, count}) => (
+          <Tappable
+            key={key}
+            role="tab"
+            aria-selected={key === current}
+            onPress={() => onSelect(key)}
+            style={[styles.tab, key === current && styles.current]}>
+            <Text
+              variant="large"
+              weight="medium"
+              color={key === current ? 'brand' : 'caption'}>
+              {count > 0 ? `${label} ${count}` : label}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderBottomWidth: 1,
+    borderColor: palette.border,
+  },
+  tabs: {flexGrow: 1, flexDirection: 'row'},
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderBottomWidth: 3,
+    borderColor: palette.clear,
+  },
+  current: {borderColor: palette.brand},
+});

@@ -1,0 +1,5 @@
+export function warnBeforeClosing() {
+  const ask = event => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

@@ -1,0 +1,7 @@
+export const adminScreens = {
+  Admin: {
+    path: 'admin',
+    access: 'curator',
+    load: () => import('../../screens/NotFound/NotFound.jsx'),
+  },
+};

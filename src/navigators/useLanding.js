@@ -1,0 +1,44 @@
+import {mayAccess} from '@ongi/rules/accounts/roles';
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
+import {useEffect, useRef} from 'react';
+import {useSession} from '../store/session.js';
+import {screens} from './screens/index.js';
+import {tabsOf} from './tabs.js';
+
+const homeOf = user => ({
+  name: 'Home',
+  state: {routes: [{name: tabsOf(user)[0]}]},
+});
+
+function routesAfterSignIn([home, ...above], user) {
+  const interrupted = above.filter(
+    ({name}) =>
+      !screens[name].signInStep && mayAccess(user, screens[name].access),
+  );
+  const tab = getFocusedRouteNameFromRoute(home);
+  // My Page is only the way to Welcome, so nothing was interrupted there.
+  const staysOnTab =
+    tab !== 'MyPage' &&
+    tabsOf(user).includes(tab) &&
+    (user.role === 'traveler' || screens[tab].access !== 'anyone');
+  return [staysOnTab ? home : homeOf(user), ...interrupted];
+}
+
+/** Moves on after a sign-in, a sign-out or a change of role. */
+export function useLanding(navigation) {
+  const {user, ownerId} = useSession();
+  const who = `${user?.id} ${user?.role}`;
+  const lastWho = useRef(who);
+
+  useEffect(() => {
+    const hasChanged = lastWho.current !== who;
+    const hasExpired = !user && ownerId;
+    lastWho.current = who;
+    if (hasChanged && !hasExpired && navigation.isReady()) {
+      const routes = user
+        ? routesAfterSignIn(navigation.getRootState().routes, user)
+        : [homeOf(user)];
+      navigation.reset({index: routes.length - 1, routes});
+    }
+  }, [navigation, who, user, ownerId]);
+}

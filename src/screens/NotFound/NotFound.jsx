@@ -1,0 +1,5 @@
+import {DeadEnd} from '../../components/DeadEnd.jsx';
+
+export default function NotFound() {
+  return <DeadEnd icon="compass-off-outline" titleKey="common.notFound" />;
+}

@@ -1,0 +1,38 @@
+// The words for the fixed lists in rules/bookings/vocabulary.js.
+import {REASONS} from '@ongi/rules/bookings/vocabulary';
+
+export default {
+  reasons: REASONS,
+  guests_one: '{{count}} guest',
+  guests_other: '{{count}} guests',
+  preferenceGroups: {
+    pressure: 'Pressure',
+    therapist: 'Therapist',
+    pregnancy: 'Pregnancy',
+    allergies: 'Allergies and skin',
+    focus: 'Focus areas',
+  },
+  preferences: {
+    lightPressure: 'Light pressure',
+    mediumPressure: 'Medium pressure',
+    firmPressure: 'Firm pressure',
+    femaleTherapist: 'Female therapist',
+    maleTherapist: 'Male therapist',
+    pregnant: 'Pregnant',
+    nutAllergy: 'Nut allergy',
+    fragranceAllergy: 'Fragrance allergy',
+    latexAllergy: 'Latex allergy',
+    sensitiveSkin: 'Sensitive skin',
+    neckShoulders: 'Neck and shoulders',
+    back: 'Back',
+    legsFeet: 'Legs and feet',
+    face: 'Face',
+    scalp: 'Scalp',
+  },
+  visitMessages: {
+    late10: '10 minutes late',
+    late20: '20 minutes late',
+    cannotFindEntrance: "I can't find the entrance",
+    arrived: 'I have arrived',
+  },
+};
