@@ -1,0 +1,4 @@
+export const createStandInLogins = () => ({
+  logins: {},
+  LoginPrompt: () => null,
+});

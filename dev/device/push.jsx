@@ -1,0 +1,1 @@
+export const createStandInPush = () => ({push: null, PushBanner: () => null});

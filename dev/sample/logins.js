@@ -1,0 +1,3 @@
+export const TEST_PASSWORD = 'warm-stones';
+
+export const TEST_LOGINS = [];

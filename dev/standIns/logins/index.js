@@ -1,0 +1,1 @@
+export const startLoginStandIns = async () => ({environment: {}, close() {}});

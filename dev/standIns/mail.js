@@ -1,0 +1,37 @@
+import {once} from 'node:events';
+import {simpleParser} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+
+/** An SMTP server that keeps what it is sent. Set `down` to make it say "try later". */
+export async function startMailStandIn() {
+  const standIn = {messages: [], down: false};
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 50,
+    onMailFrom: (address, session, done) =>
+      done(
+        standIn.down &&
+          Object.assign(new Error('Try later'), {responseCode: 451}),
+      ),
+    async onData(stream, session, done) {
+      const {subject, text, html, attachments} = await simpleParser(stream);
+      const to = session.envelope.rcptTo[0].address;
+      standIn.messages.push({to, subject, text, html, attachments});
+      done();
+    },
+  });
+  // A sender that is killed resets its connection.
+  smtp.on('error', () => {});
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+
+  return Object.assign(standIn, {
+    environment: {
+      SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+      MAIL_FROM: 'Ongi <hello@ongi.test>',
+    },
+    sentTo: address => standIn.messages.filter(({to}) => to === address),
+    close: () => new Promise(resolve => smtp.close(resolve)),
+  });
+}
