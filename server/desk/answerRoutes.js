@@ -5,6 +5,7 @@ import {
   declineSchema,
   providerCancelSchema,
 } from '@ongi/rules/bookings/schemas';
+import {mayAnswer} from '@ongi/rules/desk/permissions';
 import {z} from '@ongi/rules/fields';
 import {Refusal} from '@ongi/rules/refusals';
 import {changeBooking} from '../bookings/changes.js';
@@ -22,7 +23,7 @@ const answers = {
   decline: {
     action: 'decline',
     body: declineSchema,
-    summary: 'Decline, with other times at will',
+    summary: 'Decline, and optionally suggest other times',
   },
   complete: {
     action: 'complete',
@@ -36,15 +37,11 @@ const answers = {
   },
 };
 
-/** A curator may cancel anything, but answers only for a place with no staff. */
 function actionOf(user, booking, action) {
-  if (user.role !== 'curator') {
-    return action;
-  }
-  if (action === 'providerCancel') {
+  if (user.role === 'curator' && action === 'providerCancel') {
     return 'curatorCancel';
   }
-  if (booking.placeHasStaff) {
+  if (!mayAnswer(user, booking)) {
     throw new Refusal(bookingRefusals.placeHasStaff);
   }
   return action;

@@ -7,7 +7,10 @@ export const selectDeskBookings = sql`
   select ${bookingColumns},
     (select json_build_object('displayName', display_name, 'country', country, 'phone', phone)
       from users where id = b.traveler_id) as traveler,
-    (select confirmed_start from bookings where id = b.replaces_id) as replaces_start`;
+    (select confirmed_start from bookings where id = b.replaces_id) as replaces_start,
+    (select message from booking_events
+      where b.status = 'confirmed' and booking_id = b.id and kind = 'message'
+      order by id desc limit 1) as last_message`;
 
 export const placeHasStaff = sql`exists (select from users where place_id = b.place_id)`;
 
@@ -21,3 +24,12 @@ export const findDeskBooking = async (db, id, user) =>
       ${selectDeskBookings}, ${placeHasStaff} as place_has_staff
       from bookings b where b.id = ${id} and ${reachableBy(user)}`),
   );
+
+/** The fields of a place that its slots are worked out from. */
+export const scheduleOf = place => ({
+  hours: place.hours,
+  slotMinutes: place.slotMinutes,
+  closedDates: place.closedDates,
+  closedWeeks: place.closedWeeks,
+  holidayDates: place.holidayDates,
+});
