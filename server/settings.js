@@ -45,11 +45,13 @@ const settingsSchema = z.object({
   ...pushSettings,
 });
 
-export function readSettings(environment) {
+/** A command that needs only some settings gives their `names`. */
+export function readSettings(environment, names) {
+  const schema = names
+    ? settingsSchema.pick(Object.fromEntries(names.map(name => [name, true])))
+    : settingsSchema;
   const given = Object.entries(environment).filter(([, value]) => value !== '');
-  const {success, data, error} = settingsSchema.safeParse(
-    Object.fromEntries(given),
-  );
+  const {success, data, error} = schema.safeParse(Object.fromEntries(given));
   if (!success) {
     const steps = error.issues.map(
       ({path, message}) => `${path[0]} to ${message}`,
