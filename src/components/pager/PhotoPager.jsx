@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {palette, size, space} from '../../theme.js';
+import {DiscButton} from '../DiscButton.jsx';
+import {lazyPart} from '../lazyPart.jsx';
+import {Photo} from '../Photo.jsx';
+
+const Slides = lazyPart(async () => (await import('./Slides.jsx')).Slides);
+
+/** Photos to swipe or step through, sized by `style`. Its children lie over them. */
+export function PhotoPager({contentFit, style, children, ...props}) {
+  const {t} = useTranslation();
+  const {photos, index, onIndexChange} = props;
+  const total = photos.length;
+  const step = by => onIndexChange((index + by + total) % total);
+  const renderPhoto = at => (
+    <Photo
+      full
+      url={photos[at]}
+      label={t('discover.photos.photo', {number: at + 1, total})}
+      contentFit={contentFit}
+      style={styles.photo}
+    />
+  );
+  return (
+    <View role="group" aria-label={t('discover.photos.title')} style={style}>
+      <Slides
+        {...props}
+        renderPhoto={renderPhoto}
+        meanwhile={renderPhoto(index)}
+      />
+      {total > 1 && (
+        <>
+          <DiscButton
+            icon="chevron-left"
+            label={t('discover.photos.previous')}
+            onPress={() => step(-1)}
+            style={[styles.arrow, styles.previous]}
+          />
+          <DiscButton
+            icon="chevron-right"
+            label={t('discover.photos.next')}
+            onPress={() => step(1)}
+            style={[styles.arrow, styles.next]}
+          />
+        </>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {flex: 1, borderRadius: 0, backgroundColor: palette.clear},
+  arrow: {position: 'absolute', top: '50%', marginTop: -size.target / 2},
+  previous: {left: space.xs},
+  next: {right: space.xs},
+});
