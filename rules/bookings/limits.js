@@ -8,3 +8,4 @@ export const MAX_SUGGESTED_TIMES = 3;
 export const MAX_DAYS_AHEAD = 90;
 export const NOTICE_HOURS = 3;
 export const DEFAULT_DURATION_MIN = 60;
+export const MAX_MESSAGES_PER_HOUR = 5;

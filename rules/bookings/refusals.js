@@ -46,6 +46,11 @@ export const bookingRefusals = {
     'change_pending',
     'A change of time is already waiting for an answer',
   ),
+  notVisitDay: refusal(
+    409,
+    'not_visit_day',
+    'Messages can be sent on the day of a confirmed visit, until it ends',
+  ),
   notStarted: refusal(400, 'not_started', 'This visit has not started yet'),
   placeHasStaff: refusal(
     403,

@@ -19,7 +19,12 @@ import {
   MAX_SUGGESTED_TIMES,
 } from './limits.js';
 import {bookingProblems} from './refusals.js';
-import {PREFERENCE_GROUPS, PREFERENCES, STATUSES} from './vocabulary.js';
+import {
+  PREFERENCE_GROUPS,
+  PREFERENCES,
+  STATUSES,
+  VISIT_MESSAGES,
+} from './vocabulary.js';
 
 const allDiffer = values => new Set(values).size === values.length;
 
@@ -80,3 +85,7 @@ export const travelerCancelSchema = z.object({
   reason: optionalText({max: MAX_REASON_LENGTH}),
   expectedStatus,
 });
+
+export const messageSchema = z.object({message: choice(VISIT_MESSAGES)});
+
+export const seenSchema = z.object({status: choice(STATUSES)});

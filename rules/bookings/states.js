@@ -37,7 +37,25 @@ export function bookingAt(booking, now) {
     return booking;
   }
   const updatedAt = new Date(lapsesAt(booking)).toISOString();
-  return {...booking, ...LAPSE.fields, updatedAt};
+  return {...booking, ...LAPSE.fields, updatedAt, unseen: true};
+}
+
+/** How a canceled booking came to end. */
+export function endingOf(booking) {
+  const {canceledBy, declineReason, cancelReason, replacesId, change} = booking;
+  if (!canceledBy) {
+    return 'lapsed';
+  }
+  if (declineReason) {
+    return 'declined';
+  }
+  if (change) {
+    return 'replaced';
+  }
+  if (replacesId && cancelReason === REASONS.originalEnded) {
+    return 'withdrawn';
+  }
+  return canceledBy === 'traveler' ? 'travelerCanceled' : 'providerCanceled';
 }
 
 export const deskGroupOf = ({status}) =>

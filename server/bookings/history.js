@@ -1,5 +1,6 @@
 import {LAPSE} from '@ongi/rules/bookings/states';
 import {sql, when} from '../database/sql.js';
+import {hasStatus} from './records.js';
 
 /** The job that tells people of an event. Its payload is `{eventId}`. */
 export const ANNOUNCE_EVENT = 'announce_booking_event';
@@ -35,35 +36,55 @@ export function writeWithEvent(
       )::text)`);
 }
 
-async function historyOf(db, booking, {namesActors}) {
-  const history = await db.many(sql`
-    select e.kind, e.side, e.message, e.at ${when(namesActors, sql`, u.display_name as actor_name`)}
-    from booking_events e left join users u on u.id = e.actor_id
-    where e.booking_id = ${booking.id} order by e.id`);
-  const hasLapsed = booking.status === 'canceled' && !booking.canceledBy;
-  if (hasLapsed && !history.some(({kind}) => kind === LAPSE.kind)) {
-    history.push({
-      kind: LAPSE.kind,
-      side: null,
-      message: null,
-      at: booking.updatedAt,
-    });
-  }
-  return history;
+/** A lapse is part of the history from the moment it happens, stored or not. */
+function withLapse(events, {status, canceledBy, updatedAt}) {
+  const {kind, side} = LAPSE;
+  const isMissing =
+    status === 'canceled' &&
+    !canceledBy &&
+    !events.some(event => event.kind === kind);
+  return isMissing
+    ? [...events, {kind, side, message: null, at: updatedAt}]
+    : events;
 }
 
-/** Adds `history`, and `change`: the change of time that waits or was confirmed. */
-export async function withHistory(
+const rowsOf = (rows, id) =>
+  rows.filter(row => row.ownerId === id).map(({ownerId, ...row}) => row);
+
+/**
+ * Adds to each booking its `history`, its `change` (the change of time that waits
+ * or was confirmed) and its `original` (the booking that it would replace).
+ */
+export async function withHistories(
   {db, clock},
-  booking,
+  bookings,
   {namesActors = false} = {},
 ) {
-  const [history, change = null] = await Promise.all([
-    historyOf(db, booking, {namesActors}),
-    db.one(sql`
-      select id, status from bookings
-      where replaces_id = ${booking.id}
-        and (confirmed_start is not null or (status = 'request' and last_start > ${clock.now()}))`),
+  const ids = bookings.map(({id}) => id);
+  const replacedIds = bookings.map(each => each.replacesId).filter(Boolean);
+  const [events, changes, originals] = await Promise.all([
+    db.many(sql`
+      select e.booking_id as owner_id, e.kind, e.side, e.message, e.at
+        ${when(namesActors, sql`, u.display_name as actor_name`)}
+      from booking_events e left join users u on u.id = e.actor_id
+      where e.booking_id = any(${ids}) order by e.id`),
+    db.many(sql`
+      select b.replaces_id as owner_id, b.id, b.status from bookings b
+      where b.replaces_id = any(${ids})
+        and (b.confirmed_start is not null or ${hasStatus('request', clock.now())})`),
+    replacedIds.length === 0
+      ? []
+      : db.many(
+          sql`select id, status, confirmed_start from bookings where id = any(${replacedIds})`,
+        ),
   ]);
-  return {...booking, history, change};
+  return bookings.map(booking => ({
+    ...booking,
+    history: withLapse(rowsOf(events, booking.id), booking),
+    change: rowsOf(changes, booking.id)[0] ?? null,
+    original: originals.find(({id}) => id === booking.replacesId) ?? null,
+  }));
 }
+
+export const withHistory = async (app, booking, options) =>
+  (await withHistories(app, [booking], options))[0];

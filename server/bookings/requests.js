@@ -73,7 +73,10 @@ const insertChangeOfTime = ({db, clock}, offer, traveler, request, retry) =>
 
 async function explainClash({db}, error, traveler, request) {
   if (error.constraint === 'bookings_one_change_at_a_time') {
-    return new Refusal(bookingRefusals.changePending);
+    const waiting = await db.one(
+      sql`select id from bookings where replaces_id = ${request.replacesId} and status = 'request'`,
+    );
+    return new Refusal(bookingRefusals.changePending, {bookingId: waiting?.id});
   }
   if (error.constraint === 'bookings_no_identical_requests') {
     const twin = await db.one(sql`

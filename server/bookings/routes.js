@@ -9,7 +9,7 @@ import {idParams} from '../http/input.js';
 import {pageOf, pageQuery, sortKey} from '../http/paging.js';
 import {placeDetail} from '../places/detail.js';
 import {changeBooking} from './changes.js';
-import {withHistory} from './history.js';
+import {withHistories, withHistory} from './history.js';
 import {
   bookingColumns,
   findBooking,
@@ -44,22 +44,26 @@ export default async function bookingRoutes(app) {
   app.get('/bookings', {
     config: {access: 'signedIn'},
     schema: {
-      summary: 'My bookings, newest first',
+      summary: 'My bookings, newest first, with their histories if asked',
       querystring: pageQuery(sortKey.seq).extend({
         status: choice(STATUSES).optional(),
+        history: choice(['true', 'false']).optional(),
       }),
     },
-    async handler({user, query: {status, cursor, limit}}) {
+    async handler({user, query: {status, history, cursor, limit}}) {
       const rows = await app.db.many(sql`
         select ${bookingColumns} from bookings b
         where ${ownedBy(user)}
           ${when(status, sql`and ${hasStatus(status, app.clock.now())}`)}
           ${when(cursor, sql`and b.seq < ${cursor?.[0]}`)}
         order by b.seq desc limit ${limit + 1}`);
-      return presentPage(
+      const page = await presentPage(
         app,
         pageOf(rows, limit, ({seq}) => [seq]),
       );
+      return history === 'true'
+        ? {...page, items: await withHistories(app, page.items)}
+        : page;
     },
   });
 

@@ -1,6 +1,6 @@
 import {keyed, path} from './client.js';
 
-export const bookingCalls = ({signedIn}) => ({
+export const bookingCalls = ({anyone, signedIn}) => ({
   request: ({retryKey, ...request}) =>
     signedIn.post('/bookings', request, keyed(retryKey)),
   list: query => signedIn.get('/bookings', query),
@@ -8,4 +8,10 @@ export const bookingCalls = ({signedIn}) => ({
   getPlace: id => signedIn.get(path`/bookings/${id}/place`),
   cancel: ({id, retryKey, ...input}) =>
     signedIn.post(path`/bookings/${id}/cancel`, input, keyed(retryKey)),
+  sendMessage: ({id, retryKey, message}) =>
+    signedIn.post(path`/bookings/${id}/messages`, {message}, keyed(retryKey)),
+  countUnseen: () => signedIn.get('/bookings/unseen'),
+  markSeen: ({id, status}) =>
+    signedIn.post(path`/bookings/${id}/seen`, {status}),
+  getAnswerTime: placeId => anyone.get(path`/places/${placeId}/answer-time`),
 });

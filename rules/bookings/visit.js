@@ -1,0 +1,55 @@
+import {Refusal} from '../refusals.js';
+import {HOUR_MS, instantOf, koreaDate, millisOf, MINUTE_MS} from '../time.js';
+import {bookingRefusals} from './refusals.js';
+import {durationOf, timesOf} from './slots.js';
+
+// Somebody on the way to a visit just after midnight sets out the day before.
+const TRAVEL_MS = 3 * HOUR_MS;
+
+const endOf = (start, program) =>
+  millisOf(start) + durationOf(program) * MINUTE_MS;
+
+/** A confirmed visit that is still to come, or under way. */
+export const isVisitAhead = (booking, now) =>
+  booking.status === 'confirmed' &&
+  millisOf(now) < endOf(booking.confirmedStart, booking);
+
+export const nextVisitOf = (bookings, now) =>
+  bookings
+    .filter(booking => isVisitAhead(booking, now))
+    .sort((a, b) => millisOf(a.confirmedStart) - millisOf(b.confirmedStart))[0];
+
+/** The desk can be messaged on the day of a visit, until the visit ends. */
+export function canMessageDesk(booking, now) {
+  if (!isVisitAhead(booking, now)) {
+    return false;
+  }
+  const start = millisOf(booking.confirmedStart);
+  const opens = Math.min(instantOf(koreaDate(start)), start - TRAVEL_MS);
+  return millisOf(now) >= opens;
+}
+
+export function checkMessage(booking, now) {
+  if (!canMessageDesk(booking, now)) {
+    throw new Refusal(bookingRefusals.notVisitDay);
+  }
+}
+
+/** The starts that a booking holds or hopes for. */
+export function liveStartsOf({status, options, confirmedStart}) {
+  if (status === 'request') {
+    return timesOf(options).map(({start}) => start);
+  }
+  return status === 'confirmed' ? [millisOf(confirmedStart)] : [];
+}
+
+/** The bookings that a visit to `program` could collide with, each at its first such time. */
+export const overlapsOf = (bookings, program, options) =>
+  bookings.flatMap(booking => {
+    const time = timesOf(options).find(({start}) =>
+      liveStartsOf(booking).some(
+        held => held < endOf(start, program) && start < endOf(held, booking),
+      ),
+    );
+    return time ? [{booking, time}] : [];
+  });

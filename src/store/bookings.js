@@ -1,0 +1,151 @@
+import {bookingAt} from '@ongi/rules/bookings/states';
+import {STATUSES} from '@ongi/rules/bookings/vocabulary';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {useServerNow} from './clock.js';
+import {keptForUser, pagedEndpoint, serverData} from './serverData.js';
+import {useUser} from './session.js';
+
+// A write that failed offline must not cost the copies that are being read.
+const bookingsOnceSettled = (result, error) =>
+  !error || error.status === 409 ? ['Booking'] : [];
+
+const bookingData = serverData.injectEndpoints({
+  endpoints: build => ({
+    myBookings: pagedEndpoint(build, {
+      fetchPage: (api, query) => api.bookings.list({...query, history: true}),
+      providesTags: ['Booking'],
+      ...keptForUser,
+    }),
+    myBooking: build.query({
+      query: id => api => api.bookings.get(id),
+      providesTags: ['Booking'],
+      ...keptForUser,
+    }),
+    // It has no tag, as an invalidation would drop the copies fetched ahead.
+    bookingPlace: build.query({
+      query: booking => api => api.bookings.getPlace(booking.id),
+      serializeQueryArgs: ({queryArgs: {programId}}) => ({programId}),
+      ...keptForUser,
+    }),
+    unseenBookings: build.query({
+      query: () => api => api.bookings.countUnseen(),
+      providesTags: ['Booking'],
+      ...keptForUser,
+    }),
+    answerTime: build.query({
+      query: placeId => api => api.bookings.getAnswerTime(placeId),
+    }),
+    requestBooking: build.mutation({
+      query: request => api => api.bookings.request(request),
+      invalidatesTags: bookingsOnceSettled,
+    }),
+    cancelMyBooking: build.mutation({
+      query: input => api => api.bookings.cancel(input),
+      invalidatesTags: bookingsOnceSettled,
+    }),
+    sendVisitMessage: build.mutation({
+      query: input => api => api.bookings.sendMessage(input),
+      invalidatesTags: bookingsOnceSettled,
+    }),
+    markBookingSeen: build.mutation({
+      query: input => api => api.bookings.markSeen(input),
+      invalidatesTags: bookingsOnceSettled,
+    }),
+  }),
+});
+
+export const {
+  useAnswerTimeQuery,
+  useRequestBookingMutation,
+  useCancelMyBookingMutation,
+  useSendVisitMessageMutation,
+  useMarkBookingSeenMutation,
+} = bookingData;
+
+export const {myBookings, bookingPlace} = bookingData.endpoints;
+const {myBooking, unseenBookings} = bookingData.endpoints;
+
+export const itemsOf = data => data?.pages.flatMap(page => page.items) ?? [];
+
+const listSelectors = [undefined, ...STATUSES].map(status =>
+  myBookings.select({status}),
+);
+
+const bookingIn = (list, id) =>
+  itemsOf(list.data).find(booking => booking.id === id);
+
+const selectNewestListWith = id => state =>
+  listSelectors
+    .map(select => select(state))
+    .filter(list => bookingIn(list, id))
+    .sort((a, b) => b.fulfilledTimeStamp - a.fulfilledTimeStamp)[0];
+
+/**
+ * One booking as it reads now. The copy in a list stands in when that is newer,
+ * so a booking opens at once, and offline even if it was never opened before.
+ */
+export function useBookingQuery(id) {
+  const now = useServerNow();
+  const query = myBooking.useQuery(id ?? skipToken);
+  const list = useSelector(selectNewestListWith(id));
+  const isListNewer =
+    list?.fulfilledTimeStamp > (query.fulfilledTimeStamp ?? 0);
+  const known = isListNewer ? bookingIn(list, id) : query.currentData;
+  const booking = known && bookingAt(known, now);
+  const {fulfilledTimeStamp} = isListNewer ? list : query;
+  return {...query, data: booking, currentData: booking, fulfilledTimeStamp};
+}
+
+/** A booking's place with its program, also when no longer on offer. */
+export function useBookingPlaceQuery(id, {skip = false} = {}) {
+  const bookingQuery = useBookingQuery(skip ? undefined : id);
+  const programId = bookingQuery.currentData?.programId;
+  const placeQuery = bookingPlace.useQuery(
+    programId ? {id, programId} : skipToken,
+  );
+  return programId ? placeQuery : bookingQuery;
+}
+
+/**
+ * The bookings with a status, or all of them. The server is asked to filter only
+ * when the whole list is not here, so that filtering also works offline.
+ */
+export function useBookingListQuery(status) {
+  const now = useServerNow();
+  const all = myBookings.useInfiniteQuery({});
+  const filtered = myBookings.useInfiniteQuery(
+    status && all.hasNextPage ? {status} : skipToken,
+  );
+  const query = filtered.currentData ? filtered : all;
+  const known = query.currentData;
+  const currentData = useMemo(
+    () =>
+      known && {
+        pages: known.pages.map(({items}) => ({
+          items: items
+            .map(booking => bookingAt(booking, now))
+            .filter(booking => !status || booking.status === status),
+        })),
+      },
+    [known, status, now],
+  );
+  return {...query, currentData};
+}
+
+/** The listed bookings as they read now, without asking the server again. */
+export function useKnownBookings() {
+  const now = useServerNow();
+  const {currentData} = myBookings.useInfiniteQueryState({});
+  return itemsOf(currentData).map(booking => bookingAt(booking, now));
+}
+
+/** How many bookings have changed since they were last opened. */
+export function useUnseenCount() {
+  const skip = !useUser();
+  // The tab is always mounted, so this keeps the list saved for offline use
+  // whether or not My Bookings is ever opened.
+  myBookings.useInfiniteQuerySubscription({}, {skip});
+  return unseenBookings.useQuery(undefined, {skip}).currentData?.count ?? 0;
+}
