@@ -1,0 +1,81 @@
+import {MAX_PHOTO_PIXELS} from '@ongi/rules/photos';
+import {Refusal, refusals} from '@ongi/rules/refusals';
+import {rgbaToThumbHash} from 'thumbhash';
+import {photoProblems} from './words.js';
+
+const FULL = {edge: 1600, quality: 78};
+// Three times the 176 points that a card is wide.
+const CARD = {edge: 528, quality: 72};
+const PLACEHOLDER_EDGE = 32;
+
+// Matched against the first bytes, so that no other decoder ever sees an upload.
+const READABLE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+const HEIC = /^.{4}ftyp(hei|hev|mif1|msf1)/s;
+
+export const unreadable = message =>
+  new Refusal({...refusals.invalid, message}, {fields: {file: message}});
+
+const refuseAsCutOff = () => Promise.reject(unreadable(photoProblems.cutOff));
+
+/** Loaded on first use and kept lean, as libvips is the server's largest part. */
+export async function loadSharp() {
+  const {default: sharp} = await import('sharp');
+  sharp.cache(false);
+  sharp.concurrency(1);
+  return sharp;
+}
+
+function checkFormat(bytes) {
+  const start = bytes.toString('latin1', 0, 12);
+  if (start === '') {
+    throw unreadable(photoProblems.empty);
+  }
+  if (!READABLE.test(start)) {
+    throw unreadable(
+      HEIC.test(start) ? photoProblems.heic : photoProblems.notAnImage,
+    );
+  }
+}
+
+/** Upright pixels at the full size. Nothing else of the file goes further. */
+async function decode(image) {
+  const {width, height} = await image.metadata().catch(refuseAsCutOff);
+  if (width * height > MAX_PHOTO_PIXELS) {
+    throw unreadable(photoProblems.tooManyPixels(MAX_PHOTO_PIXELS));
+  }
+  return image
+    .autoOrient()
+    .resize(FULL.edge, FULL.edge, {fit: 'inside', withoutEnlargement: true})
+    .flatten({background: 'white'})
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({resolveWithObject: true})
+    .catch(refuseAsCutOff);
+}
+
+/** The `full` and `card` WebP files of an image, and its `placeholder`. */
+export async function renderPhoto(bytes) {
+  checkFormat(bytes);
+  const sharp = await loadSharp();
+  // Some cameras write files that draw warnings and still show well.
+  const {data, info} = await decode(
+    sharp(bytes, {failOn: 'error', limitInputPixels: false}),
+  );
+  const {width, height, channels} = info;
+  const pixels = () => sharp(data, {raw: {width, height, channels}});
+
+  const cardEdge = Math.min(CARD.edge, width, height);
+  const tiny = await pixels()
+    .resize(PLACEHOLDER_EDGE, PLACEHOLDER_EDGE, {fit: 'inside'})
+    .ensureAlpha()
+    .toBuffer({resolveWithObject: true});
+  const hash = rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data);
+  return {
+    placeholder: Buffer.from(hash).toString('base64url'),
+    full: await pixels().webp({quality: FULL.quality, effort: 2}).toBuffer(),
+    card: await pixels()
+      .resize(cardEdge, cardEdge)
+      .webp({quality: CARD.quality})
+      .toBuffer(),
+  };
+}

@@ -1,0 +1,18 @@
+import {sql} from '../database/sql.js';
+import {releaseUploadsOf} from '../photos/clearing.js';
+import {lockUser} from './locks.js';
+import {recalculateRating} from './ratings.js';
+
+/** Removes a person's reviews and uploads. Gives the ids of the places that changed. */
+export async function eraseReviewsOf(tx, userId) {
+  await lockUser(tx, userId);
+  const erased = await tx.many(
+    sql`delete from reviews where traveler_id = ${userId} returning place_id`,
+  );
+  const placeIds = [...new Set(erased.map(({placeId}) => placeId))].sort();
+  for (const placeId of placeIds) {
+    await recalculateRating(tx, placeId);
+  }
+  await releaseUploadsOf(tx, userId);
+  return placeIds;
+}
