@@ -57,6 +57,7 @@ function printWelcome() {
   console.log(`
 Ongi is running at ${publicUrl}/app/
 Its e-mails arrive at ${publicUrl}/dev/mail
+Its pushes are listed at ${publicUrl}/dev/push
 
 Test logins, all with the password "${TEST_PASSWORD}":
 ${logins.join('\n')}
@@ -65,6 +66,7 @@ ${logins.join('\n')}
 
 try {
   const standIns = await startStandIns({clock});
+  standIns.push.grantsPermission = true;
   const api = await startApi(standIns);
   const browserApp = await startBrowserApp(api.listeningOrigin);
   printWelcome();

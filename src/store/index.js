@@ -1,6 +1,8 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import {clockSlice} from './clock.js';
+import {offlineRetention} from './offlineRetention.js';
+import {bookedPlacesSaga} from './sagas/bookedPlaces.js';
 import {connectionSaga} from './sagas/connection.js';
 import {liveSaga} from './sagas/live.js';
 import {offlineCacheSaga} from './sagas/offlineCache.js';
@@ -11,6 +13,7 @@ import {sessionSlice} from './session.js';
 
 const sagas = [
   offlineCacheSaga,
+  bookedPlacesSaga,
   connectionSaga,
   liveSaga,
   pushSaga,
@@ -28,7 +31,7 @@ export function createStore({api, device}) {
         // Both walk the whole catalog on every action, and uploads carry files.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(serverData.middleware, sagaMiddleware),
+      }).concat(offlineRetention, serverData.middleware, sagaMiddleware),
     devTools: false,
   });
 

@@ -1,5 +1,5 @@
 import {Refusal} from '@ongi/rules/refusals';
-import {createAction} from '@reduxjs/toolkit';
+import {createAction, isFulfilled} from '@reduxjs/toolkit';
 import {createApi} from '@reduxjs/toolkit/query/react';
 
 /** Carries stored query entries by their cache key. */
@@ -30,6 +30,8 @@ export const serverData = createApi({
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
+  // Otherwise a live update waits for every call under way, uploads included.
+  invalidationBehavior: 'immediately',
   extractRehydrationInfo: action =>
     cacheRestored.match(action)
       ? {queries: action.payload, mutations: {}, provided: {tags: {}, keys: {}}}
@@ -42,6 +44,9 @@ export const caughtUp = serverData.internalActions.onOnline;
 /** Spread into an endpoint whose result stays readable offline. */
 export const keptForAnyone = {extraOptions: {keptFor: 'anyone'}};
 export const keptForUser = {extraOptions: {keptFor: 'user'}};
+
+export const isKeptResult = action =>
+  isFulfilled(action) && Boolean(action.meta.baseQueryMeta?.keptFor);
 
 /** An endpoint for an `{items, nextCursor}` list. Its argument is the list's query. */
 export const pagedEndpoint = (build, {fetchPage, ...options}) =>

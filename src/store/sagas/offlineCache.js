@@ -1,6 +1,5 @@
-import {isFulfilled} from '@reduxjs/toolkit';
 import {all, call, put, select, takeEvery} from 'redux-saga/effects';
-import {cacheRestored} from '../serverData.js';
+import {cacheRestored, isKeptResult} from '../serverData.js';
 import {selectUser} from '../session.js';
 import {readStored, removeStored, storedKeys, writeStored} from './storage.js';
 
@@ -74,8 +73,5 @@ export function* wipeUsersCache() {
 }
 
 export function* offlineCacheSaga() {
-  yield takeEvery(
-    action => isFulfilled(action) && action.meta.baseQueryMeta?.keptFor,
-    keepEntry,
-  );
+  yield takeEvery(isKeptResult, keepEntry);
 }
