@@ -26,6 +26,11 @@ export const palette = {
   scrim: 'rgba(0, 0, 0, 0.5)',
   shade: 'rgba(0, 0, 0, 0.16)',
   clear: 'transparent',
+  black: '#000000',
+  // Set by the providers' rules for their sign-in buttons.
+  kakao: '#FEE500',
+  kakaoLabel: 'rgba(0, 0, 0, 0.85)',
+  naver: '#03A94D',
 };
 
 /** The `palette` names of the text and the fill of tags and notices. */

@@ -1,12 +1,21 @@
 import {Refusal, refusals} from '@ongi/rules/refusals';
 import {DatabaseUnavailable} from '../database/database.js';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
+// The caller's account was deleted while their write waited.
+const lostItsUser = ({code, detail}) =>
+  code === FOREIGN_KEY_VIOLATION && detail.includes('"users"');
+
 function refusalFor(error) {
   if (error instanceof Refusal) {
     return error;
   }
   if (error instanceof DatabaseUnavailable) {
     return new Refusal(refusals.unavailable);
+  }
+  if (lostItsUser(error)) {
+    return new Refusal(refusals.signedOut);
   }
   if (error.statusCode === 413) {
     return new Refusal(refusals.tooLarge);
