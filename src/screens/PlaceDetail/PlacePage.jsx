@@ -1,0 +1,84 @@
+import {useDeferredValue, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button.jsx';
+import {ActionBar, ScrollBody} from '../../components/Screen.jsx';
+import {Section} from '../../components/Section.jsx';
+import {Text} from '../../components/Text.jsx';
+import {useReducedMotion} from '../../components/useReducedMotion.js';
+import {BeforeYouBook} from './BeforeYouBook.jsx';
+import {Character} from './Character.jsx';
+import {Gallery} from './Gallery.jsx';
+import {GettingThere} from './GettingThere.jsx';
+import {Hours} from './Hours.jsx';
+import {Programs} from './Programs.jsx';
+import {TitleBlock} from './TitleBlock.jsx';
+
+// What a draft may still lack.
+const BLANK_PLACE = {
+  photos: [],
+  highlights: [],
+  programs: [],
+  facts: {},
+  closedWeeks: [],
+  closedHolidays: [],
+};
+
+function Practicalities({place}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <BeforeYouBook facts={place.facts} />
+      <Hours place={place} />
+      <GettingThere place={place} />
+      {place.refundPolicy ? (
+        <Section title={t('discover.place.policy')}>
+          <Text>{place.refundPolicy}</Text>
+        </Section>
+      ) : null}
+    </>
+  );
+}
+
+/** A place as travelers read it. A `preview` leads nowhere and leaves the reviews out. */
+export function PlacePage({place: given, preview, titleAction, onOpenProgram}) {
+  const {t} = useTranslation();
+  const place = {...BLANK_PLACE, ...given};
+  const page = useRef(null);
+  const animated = !useReducedMotion();
+  const programsTop = useRef(0);
+  // The top of the page is painted first, and what lies below the fold follows.
+  const showsAll = useDeferredValue(true, false);
+  return (
+    <>
+      <ScrollBody ref={page}>
+        <View
+          onLayout={({nativeEvent}) =>
+            (programsTop.current = nativeEvent.layout.height)
+          }>
+          {place.photos.length > 0 && (
+            <Gallery key={place.photos.join()} photos={place.photos} />
+          )}
+          <TitleBlock place={place} action={titleAction} />
+          <Character place={place} />
+        </View>
+        {showsAll && (
+          <>
+            <Programs place={place} onOpen={onOpenProgram} />
+            <Practicalities place={place} />
+          </>
+        )}
+      </ScrollBody>
+      {!preview && place.programs.length > 0 && (
+        <ActionBar>
+          <Button
+            label={t('discover.place.chooseProgram')}
+            onPress={() =>
+              page.current.scrollTo({y: programsTop.current, animated})
+            }
+          />
+        </ActionBar>
+      )}
+    </>
+  );
+}
