@@ -3,11 +3,8 @@ import {openingsAround} from '../places/hours.js';
 import {invalidFields} from '../refusals.js';
 import {addDays, koreaDate, millisOf, minutesOf} from '../time.js';
 import {MAX_CLOSING_DAYS_AHEAD} from './limits.js';
+import {closingProblems} from './refusals.js';
 import {timeAt} from './visits.js';
-
-export const closingProblems = {
-  outOfRange: `Pick a date from today to ${MAX_CLOSING_DAYS_AHEAD} days ahead`,
-};
 
 /** The dates that staff can close or reopen. */
 export const closableDates = now => ({

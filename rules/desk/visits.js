@@ -1,4 +1,4 @@
-import {durationOf} from '../bookings/slots.js';
+import {durationOf, timesOf} from '../bookings/slots.js';
 import {
   DAY_MS,
   HOUR_MS,
@@ -19,6 +19,10 @@ export const timeAt = instant => ({
   slot: koreaTime(instant),
   start: millisOf(instant),
 });
+
+/** The requested times that can still be confirmed, earliest first. */
+export const openTimesOf = (booking, now) =>
+  timesOf(booking.options).filter(({start}) => start > millisOf(now));
 
 export const endOf = (booking, start = booking.confirmedStart) =>
   millisOf(start) + durationOf(booking) * MINUTE_MS;

@@ -1,17 +1,29 @@
+import {useNewRequestCount} from '../../store/desk.js';
+
 export const deskScreens = {
   Inbox: {
     path: 'inbox',
     access: 'desk',
-    load: () => import('../../screens/NotFound/NotFound.jsx'),
+    bilingual: true,
+    useNewCount: useNewRequestCount,
+    load: () => import('../../screens/Inbox/Inbox.jsx'),
+  },
+  DeskBooking: {
+    path: 'inbox/:bookingId',
+    access: 'desk',
+    bilingual: true,
+    load: () => import('../../screens/DeskBooking/DeskBooking.jsx'),
   },
   Today: {
     path: 'today',
-    access: 'desk',
-    load: () => import('../../screens/NotFound/NotFound.jsx'),
+    access: 'staff',
+    bilingual: true,
+    load: () => import('../../screens/Today/Today.jsx'),
   },
   Availability: {
     path: 'availability',
-    access: 'desk',
-    load: () => import('../../screens/NotFound/NotFound.jsx'),
+    access: 'staff',
+    bilingual: true,
+    load: () => import('../../screens/Availability/Availability.jsx'),
   },
 };

@@ -1,1 +1,163 @@
-export default {};
+export default {
+  deletedGuest: 'Former guest',
+  inbox: {
+    new: {
+      tab: 'New',
+      order: 'Soonest first',
+      empty: 'No new requests',
+      emptyHelp: 'A request shows here as soon as a guest sends it.',
+    },
+    upcoming: {
+      tab: 'Upcoming',
+      order: 'By visit time',
+      empty: 'No upcoming visits',
+      emptyHelp: 'A request moves here when you confirm it.',
+    },
+    past: {
+      tab: 'Past',
+      order: 'Latest change first',
+      empty: 'No past bookings',
+      emptyHelp: 'Completed and canceled bookings are kept here.',
+    },
+    curatorHelp: 'You answer here for the places that have no staff.',
+    pickOne: 'Pick a booking',
+    pickOneHelp: 'Its details and your answer go here.',
+    openAvailability: 'Open Availability',
+  },
+  row: {
+    otherTimes: '+{{amount}} more',
+    change: 'Change of time',
+    toComplete: 'To complete',
+  },
+  booking: {
+    title: 'Booking',
+    code: 'Code {{code}}',
+    price: '{{price}} per person, paid at the place',
+    call: 'Call {{phone}}',
+    wishes: 'From the guest',
+    note: 'Note',
+    guestSays: 'From the guest: {{message}}',
+    suggested: 'Other times suggested · Korea time',
+    staffAnswer:
+      "This place's own staff confirm or decline. You can only cancel.",
+  },
+  change: {
+    from: 'Change of time from {{time}}',
+    effect:
+      'Confirm, and the old time is canceled. Decline, and it stays confirmed.',
+    waiting:
+      'The guest has asked for another time. This one holds until that is confirmed.',
+    openRequest: 'Open the request',
+    openBooking: 'Open the new booking',
+  },
+  times: {
+    title: 'Requested times',
+    started: 'Already started',
+    clear: 'Nothing confirmed around this time',
+    overlapping: 'Overlaps {{from}}–{{until}} · {{party}}',
+    nearby: 'Close to {{from}}–{{until}} · {{party}}',
+    moreVisits: 'and {{amount}} more',
+  },
+  history: {
+    title: 'History',
+    formerStaff: 'Former staff',
+    events: {
+      requested: 'Request sent',
+      confirmed: 'Request confirmed',
+      declined: 'Request declined',
+      canceled: 'Booking canceled',
+      completed: 'Visit completed',
+      lapsed: 'Canceled with no answer',
+      replaced: 'Moved to another time',
+      withdrawn: 'Change of time withdrawn',
+      message: 'Message: {{message}}',
+    },
+  },
+  confirm: {at: 'Confirm {{time}}', pickTime: 'Pick a time'},
+  complete: {action: 'Mark completed', notYet: 'Not started yet'},
+  decline: {
+    open: 'Decline',
+    title: 'Decline this request?',
+    submit: 'Decline request',
+  },
+  cancel: {
+    open: 'Cancel visit',
+    withReason: 'Cancel with a reason',
+    title: 'Cancel this booking?',
+    submit: 'Cancel booking',
+  },
+  reason: {
+    told: '{{name}} is told at once, with your reason. This cannot be undone.',
+    label: 'Reason',
+    other: 'Another reason',
+    ownWords: 'Your reason',
+    hint: 'The guest reads this as you write it.',
+    missing: 'Give a reason',
+    none: 'None given',
+  },
+  otherTimes: {
+    open: 'Suggest other times',
+    hint: 'Optional, up to {{amount}}. The guest can request one with a tap.',
+    limit: 'Up to {{amount}} other times',
+    noneLeft: 'No times are left on this date.',
+    lost: 'No longer open: {{times}}. Remove it or pick another.',
+    someLost: 'One of these times is no longer open. Pick them again.',
+  },
+  done: {
+    confirm: 'Confirmed. We are telling the guest',
+    decline: 'Declined. We are telling the guest',
+    cancel: 'Canceled. We are telling the guest',
+    complete: 'Marked completed',
+  },
+  today: {
+    search: 'Search by code or name',
+    order: "Today's visits",
+    matches: 'Matches from today on',
+    empty: 'No visits today',
+    emptyHelp: 'A confirmed visit shows here on its day.',
+    noMatch: 'No visit matches',
+    noMatchHelp:
+      "Check the code on the guest's pass. Requests that are not confirmed yet are in the Inbox.",
+    clearSearch: 'Clear search',
+  },
+  availability: {
+    taking: {
+      title: 'Taking requests',
+      help: 'Too busy to answer? Pause new requests. Those you already have stay as they are.',
+      action: 'Pause requests',
+    },
+    paused: {
+      title: 'Requests are paused',
+      help: 'Guests still see your page, but cannot send a request. Those you already have stay as they are.',
+      action: 'Resume requests',
+    },
+    unpublished: 'Guests cannot find this place until Ongi publishes it.',
+  },
+  closings: {
+    title: 'Closed dates',
+    hint: 'Tap a date to close or reopen it.',
+    regular:
+      'Crossed-out dates are past, or your regular closing days. To change those or your hours, contact Ongi from My Page.',
+    closed: 'Closed',
+    remaining_one: '{{count}} booking',
+    remaining_other: '{{count}} bookings',
+    checking: 'Waiting for its bookings',
+    noneAffected: 'No booking is affected.',
+    affected_one:
+      '{{count}} booking falls in this closing. It is not canceled: open it to decline or cancel.',
+    affected_other:
+      '{{count}} bookings fall in this closing. They are not canceled: open each to decline or cancel.',
+    close: {
+      title: 'Close {{date}}?',
+      help: 'Guests will not be able to request this date.',
+      action: 'Close this date',
+      done: '{{date}} is now closed',
+    },
+    reopen: {
+      title: '{{date}} is closed',
+      help: 'Reopen it, and guests can request it again.',
+      action: 'Reopen this date',
+      done: '{{date}} is open again',
+    },
+  },
+};

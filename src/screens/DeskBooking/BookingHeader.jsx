@@ -1,0 +1,89 @@
+import {timeAt} from '@ongi/rules/desk/visits';
+import {formatPrice} from '@ongi/rules/format';
+import {Linking, StyleSheet} from 'react-native';
+import {Band} from '../../components/Band.jsx';
+import {Button} from '../../components/Button.jsx';
+import {Inline, Stack} from '../../components/Layout.jsx';
+import {Fact} from '../../components/Row.jsx';
+import {StatusTag} from '../../components/Tag.jsx';
+import {Text} from '../../components/Text.jsx';
+import {useUser} from '../../store/session.js';
+import {palette, radius, space} from '../../theme.js';
+import {useDeskWords} from './useDeskWords.js';
+
+function VisitTime({booking}) {
+  const {t, timeText} = useDeskWords();
+  const isCanceled = booking.status === 'canceled';
+  return (
+    <Stack gap="none" style={styles.time}>
+      <Text variant="caption">{t('common.koreaTime')}</Text>
+      <Text
+        variant="section"
+        color={isCanceled ? 'caption' : 'brand'}
+        style={isCanceled && styles.struck}>
+        {timeText(timeAt(booking.confirmedStart))}
+      </Text>
+    </Stack>
+  );
+}
+
+export function BookingHeader({booking}) {
+  const {t, language, guestName, partyText, placeName, programText} =
+    useDeskWords();
+  const isCurator = useUser()?.role === 'curator';
+  const price = formatPrice(booking.priceKrw, language);
+  const phone = booking.traveler?.phone;
+  return (
+    <Band>
+      <Stack padded>
+        <Inline spread wrap>
+          <StatusTag status={booking.status} />
+          <Text weight="medium" color="secondary" selectable>
+            {t('desk.booking.code', {code: booking.code})}
+          </Text>
+        </Inline>
+        <Stack gap="none">
+          {isCurator && (
+            <Text variant="eyebrow">{placeName(booking.place)}</Text>
+          )}
+          <Text variant="title" heading={2} selectable>
+            {guestName(booking)}
+          </Text>
+        </Stack>
+        {booking.confirmedStart && <VisitTime booking={booking} />}
+        <Stack gap="sm">
+          <Fact icon="spa-outline">{programText(booking)}</Fact>
+          <Fact icon="account-multiple-outline">{partyText(booking)}</Fact>
+          {price && (
+            <Fact icon="cash">
+              {booking.priceKrw > 0 ? t('desk.booking.price', {price}) : price}
+            </Fact>
+          )}
+        </Stack>
+        {phone ? (
+          <Button
+            kind="outline"
+            icon="phone-outline"
+            label={t('desk.booking.call', {phone})}
+            onPress={() =>
+              Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`)
+            }
+            style={styles.call}
+          />
+        ) : null}
+      </Stack>
+    </Band>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: {
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: radius.control,
+    backgroundColor: palette.page,
+  },
+  struck: {textDecorationLine: 'line-through'},
+  call: {alignSelf: 'flex-start'},
+});

@@ -1,0 +1,92 @@
+import {bookingAt} from '@ongi/rules/bookings/states';
+import {mayAnswer} from '@ongi/rules/desk/permissions';
+import {openTimesOf} from '@ongi/rules/desk/visits';
+import {useState} from 'react';
+import {Stack} from '../../components/Layout.jsx';
+import {Loaded} from '../../components/Loaded.jsx';
+import {ProblemNotice} from '../../components/Notice.jsx';
+import {ScrollBody} from '../../components/Screen.jsx';
+import {useServerNow} from '../../store/clock.js';
+import {useDeskBookingQuery} from '../../store/desk.js';
+import {useUser} from '../../store/session.js';
+import {AnswerBar} from './AnswerBar.jsx';
+import {BookingHeader} from './BookingHeader.jsx';
+import {BookingNotices} from './BookingNotices.jsx';
+import {CancelSheet} from './CancelSheet.jsx';
+import {DeclineSheet} from './DeclineSheet.jsx';
+import {GuestWishes} from './GuestWishes.jsx';
+import {History} from './History.jsx';
+import {RequestedTimes} from './RequestedTimes.jsx';
+
+const sheets = {decline: DeclineSheet, cancel: CancelSheet};
+
+function OpenBooking({stored}) {
+  const now = useServerNow();
+  const booking = bookingAt(stored, now);
+  const canAnswer = mayAnswer(useUser(), booking);
+  const [pickedStart, setPickedStart] = useState(null);
+  const [sheet, setSheet] = useState(null);
+  const [conflict, setConflict] = useState(null);
+
+  // A picked time that starts meanwhile is not swapped for another unasked.
+  const time = openTimesOf(booking, now).find(
+    ({start}) => pickedStart === null || start === pickedStart,
+  );
+  const OpenSheet = sheets[sheet];
+
+  function settle(refusal) {
+    setSheet(null);
+    setConflict(refusal);
+  }
+
+  return (
+    <>
+      {conflict && (
+        <Stack padded>
+          <ProblemNotice problem={conflict} />
+        </Stack>
+      )}
+      <ScrollBody key={booking.status}>
+        <BookingHeader booking={booking} />
+        <BookingNotices booking={booking} canAnswer={canAnswer} />
+        <GuestWishes booking={booking} />
+        {!booking.confirmedStart && (
+          <RequestedTimes
+            booking={booking}
+            now={now}
+            picked={time}
+            onPick={
+              canAnswer && booking.status === 'request' ? setPickedStart : null
+            }
+          />
+        )}
+        <History booking={booking} />
+      </ScrollBody>
+      <AnswerBar
+        booking={booking}
+        now={now}
+        time={time}
+        canAnswer={canAnswer}
+        onOpenSheet={setSheet}
+        onSettled={settle}
+      />
+      {OpenSheet && (
+        <OpenSheet
+          booking={booking}
+          now={now}
+          onSettled={settle}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}
+
+/** One booking as a desk sees it, with its actions pinned below. It fills its parent. */
+export function BookingPanel({bookingId}) {
+  return (
+    <Loaded query={useDeskBookingQuery(bookingId)}>
+      {booking => <OpenBooking key={booking.id} stored={booking} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,132 @@
+import {timesOf} from '@ongi/rules/bookings/slots';
+import {bookingAt, deskGroupOf, hasStarted} from '@ongi/rules/bookings/states';
+import {openTimesOf, timeAt} from '@ongi/rules/desk/visits';
+import {
+  formatDate,
+  formatNightBefore,
+  isAfterMidnight,
+} from '@ongi/rules/format';
+import {StyleSheet} from 'react-native';
+import {Icon} from '../../components/Icon.jsx';
+import {Inline, Stack} from '../../components/Layout.jsx';
+import {Row} from '../../components/Row.jsx';
+import {StatusTag, Tag} from '../../components/Tag.jsx';
+import {Text} from '../../components/Text.jsx';
+import {useReasonText} from '../../components/useReasonText.js';
+import {useUser} from '../../store/session.js';
+import {palette, radius, space} from '../../theme.js';
+import {useDeskWords} from '../DeskBooking/useDeskWords.js';
+
+function timesToShow(booking, now) {
+  if (booking.confirmedStart) {
+    return [timeAt(booking.confirmedStart)];
+  }
+  return booking.status === 'request'
+    ? openTimesOf(booking, now)
+    : timesOf(booking.options);
+}
+
+function TimeTile({times: [{date, slot}, ...others], isLive}) {
+  const {t, language} = useDeskWords();
+  return (
+    <Stack gap="none" style={[styles.tile, isLive && styles.liveTile]}>
+      <Text variant="caption" weight="medium" color="secondary" center>
+        {formatDate(date, language)}
+      </Text>
+      <Text variant="section" color={isLive ? 'brand' : 'secondary'} center>
+        {slot}
+      </Text>
+      {isAfterMidnight(slot) && (
+        <Text variant="caption" center>
+          {formatNightBefore(date, language)}
+        </Text>
+      )}
+      {others.length > 0 && (
+        <Text variant="caption" center>
+          {t('desk.row.otherTimes', {amount: others.length})}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+function Flags({booking, now}) {
+  const {t} = useDeskWords();
+  const {status, replacesId, lastMessage} = booking;
+  const isDue = status === 'confirmed' && hasStarted(booking, now);
+  return (
+    <Inline wrap gap="xs">
+      {isDue ? (
+        <Tag
+          tone="waiting"
+          icon="flag-outline"
+          label={t('desk.row.toComplete')}
+        />
+      ) : (
+        <StatusTag status={status} />
+      )}
+      {status === 'request' && replacesId && (
+        <Tag icon="swap-horizontal" label={t('desk.row.change')} />
+      )}
+      {lastMessage && (
+        <Tag
+          tone="waiting"
+          icon="message-text-outline"
+          label={t(`terms.visitMessages.${lastMessage}`)}
+        />
+      )}
+    </Inline>
+  );
+}
+
+export function BookingRow({stored, now, ...props}) {
+  const {guestName, partyText, placeName, programText} = useDeskWords();
+  const booking = bookingAt(stored, now);
+  const reason = useReasonText(booking);
+  const isCurator = useUser()?.role === 'curator';
+  return (
+    <Row {...props}>
+      <TimeTile
+        times={timesToShow(booking, now)}
+        isLive={deskGroupOf(booking) !== 'past'}
+      />
+      <Stack gap="xs" grow>
+        <Stack gap="none">
+          {isCurator && (
+            <Text variant="eyebrow" numberOfLines={1}>
+              {placeName(booking.place)}
+            </Text>
+          )}
+          <Text variant="subtitle" numberOfLines={2}>
+            {guestName(booking)}
+          </Text>
+          <Text numberOfLines={2}>{programText(booking)}</Text>
+          <Text color="caption" numberOfLines={2}>
+            {[
+              partyText(booking),
+              booking.confirmedStart && booking.code,
+              reason,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </Stack>
+        <Flags booking={booking} now={now} />
+      </Stack>
+      <Icon name="chevron-right" color="fieldBorder" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 84,
+    minHeight: 84,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: palette.divider,
+  },
+  liveTile: {backgroundColor: palette.band},
+});
