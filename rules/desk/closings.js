@@ -1,10 +1,10 @@
-import {durationOf, timesOf} from '../bookings/slots.js';
+import {durationOf} from '../bookings/slots.js';
 import {openingsAround} from '../places/hours.js';
 import {invalidFields} from '../refusals.js';
 import {addDays, koreaDate, millisOf, minutesOf} from '../time.js';
 import {MAX_CLOSING_DAYS_AHEAD} from './limits.js';
 import {closingProblems} from './refusals.js';
-import {timeAt} from './visits.js';
+import {bookedTimes} from './visits.js';
 
 /** The dates that staff can close or reopen. */
 export const closableDates = now => ({
@@ -19,7 +19,11 @@ export function checkClosable(date, now) {
   }
 }
 
-function isWithinHours(place, {date, slot}, durationMin) {
+/** The confirmed time, or else the requested ones, that have not started. */
+export const timesAhead = (booking, now) =>
+  bookedTimes(booking).filter(({start}) => start > millisOf(now));
+
+export function isWithinHours(place, {date, slot}, durationMin) {
   const at = minutesOf(slot);
   return openingsAround(place, date).some(
     ({start, end, openUntil}) =>
@@ -44,11 +48,6 @@ export function affectedByClosing({place, date, now}, bookings) {
       !isWithinHours(onceClosed, time, durationMin));
 
   return bookings.filter(booking =>
-    (booking.confirmedStart
-      ? [timeAt(booking.confirmedStart)]
-      : timesOf(booking.options)
-    ).some(
-      time => time.start > millisOf(now) && isLost(time, durationOf(booking)),
-    ),
+    timesAhead(booking, now).some(time => isLost(time, durationOf(booking))),
   );
 }

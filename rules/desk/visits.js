@@ -20,9 +20,9 @@ export const timeAt = instant => ({
   start: millisOf(instant),
 });
 
-/** The requested times that can still be confirmed, earliest first. */
-export const openTimesOf = (booking, now) =>
-  timesOf(booking.options).filter(({start}) => start > millisOf(now));
+/** A booking's confirmed time, or else its requested ones, earliest first. */
+export const bookedTimes = ({confirmedStart, options}) =>
+  confirmedStart ? [timeAt(confirmedStart)] : timesOf(options);
 
 export const endOf = (booking, start = booking.confirmedStart) =>
   millisOf(start) + durationOf(booking) * MINUTE_MS;

@@ -1,6 +1,6 @@
 import {bookingAt} from '@ongi/rules/bookings/states';
+import {timesAhead} from '@ongi/rules/desk/closings';
 import {mayAnswer} from '@ongi/rules/desk/permissions';
-import {openTimesOf} from '@ongi/rules/desk/visits';
 import {useState} from 'react';
 import {Stack} from '../../components/Layout.jsx';
 import {Loaded} from '../../components/Loaded.jsx';
@@ -29,7 +29,7 @@ function OpenBooking({stored}) {
   const [conflict, setConflict] = useState(null);
 
   // A picked time that starts meanwhile is not swapped for another unasked.
-  const time = openTimesOf(booking, now).find(
+  const time = timesAhead(booking, now).find(
     ({start}) => pickedStart === null || start === pickedStart,
   );
   const OpenSheet = sheets[sheet];

@@ -1,6 +1,6 @@
-import {timesOf} from '@ongi/rules/bookings/slots';
 import {bookingAt, deskGroupOf, hasStarted} from '@ongi/rules/bookings/states';
-import {openTimesOf, timeAt} from '@ongi/rules/desk/visits';
+import {timesAhead} from '@ongi/rules/desk/closings';
+import {bookedTimes} from '@ongi/rules/desk/visits';
 import {
   formatDate,
   formatNightBefore,
@@ -17,14 +17,10 @@ import {useUser} from '../../store/session.js';
 import {palette, radius, space} from '../../theme.js';
 import {useDeskWords} from '../DeskBooking/useDeskWords.js';
 
-function timesToShow(booking, now) {
-  if (booking.confirmedStart) {
-    return [timeAt(booking.confirmedStart)];
-  }
-  return booking.status === 'request'
-    ? openTimesOf(booking, now)
-    : timesOf(booking.options);
-}
+const timesToShow = (booking, now) =>
+  booking.status === 'request'
+    ? timesAhead(booking, now)
+    : bookedTimes(booking);
 
 function TimeTile({times: [{date, slot}, ...others], isLive}) {
   const {t, language} = useDeskWords();
