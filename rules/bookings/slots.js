@@ -1,9 +1,11 @@
 import {hasHours, isClosedOn, openingsAround} from '../places/hours.js';
 import {
+  addDays,
   DAY_MINUTES,
   DAY_MS,
   HOUR_MS,
   instantOf,
+  koreaDate,
   millisOf,
   minutesOf,
   timeOf,
@@ -46,7 +48,7 @@ function gridMinutes({place, program}, date) {
 const isTooFar = (date, now) =>
   instantOf(date) - MAX_DAYS_AHEAD * DAY_MS > millisOf(now);
 
-const isTooSoon = ({date, slot}, now) =>
+export const isTooSoon = ({date, slot}, now) =>
   instantOf(date, slot) < millisOf(now) + NOTICE_HOURS * HOUR_MS;
 
 /** The slots that can be requested on a date, earliest first. */
@@ -58,6 +60,16 @@ export function offeredSlots(offer, date) {
     .sort((a, b) => a - b)
     .map(timeOf)
     .filter(slot => !isTooSoon({date, slot}, offer.now));
+}
+
+/** The `first` and `last` dates of the calendar, and the earliest that has a slot. */
+export function bookableDates(offer) {
+  const first = koreaDate(offer.now);
+  const dates = Array.from({length: MAX_DAYS_AHEAD + 1}, (_, days) =>
+    addDays(first, days),
+  );
+  const opensOn = dates.find(date => offeredSlots(offer, date).length > 0);
+  return {first, last: dates[MAX_DAYS_AHEAD], opensOn};
 }
 
 /** Why a time cannot be requested, or null when it can. */

@@ -6,6 +6,8 @@ import {bookingProblems, bookingRefusals} from './refusals.js';
 import {timesOf} from './slots.js';
 import {REASONS} from './vocabulary.js';
 
+const LIVE = ['request', 'confirmed'];
+
 const cancellation = (kind, side, cancelReason) => ({
   kind,
   side,
@@ -40,23 +42,19 @@ export function bookingAt(booking, now) {
   return {...booking, ...LAPSE.fields, updatedAt, unseen: true};
 }
 
-/** How a canceled booking came to end. */
-export function endingOf(booking) {
-  const {canceledBy, declineReason, cancelReason, replacesId, change} = booking;
-  if (!canceledBy) {
-    return 'lapsed';
-  }
-  if (declineReason) {
-    return 'declined';
-  }
-  if (change) {
-    return 'replaced';
-  }
-  if (replacesId && cancelReason === REASONS.originalEnded) {
-    return 'withdrawn';
-  }
-  return canceledBy === 'traveler' ? 'travelerCanceled' : 'providerCanceled';
+/** A lapse is part of the history from the moment it happens, stored or not. */
+export function historyWithLapse(events, {status, canceledBy, updatedAt}) {
+  const {kind, side} = LAPSE;
+  const isMissing =
+    status === 'canceled' &&
+    !canceledBy &&
+    !events.some(event => event.kind === kind);
+  return isMissing
+    ? [...events, {kind, side, message: null, at: updatedAt}]
+    : events;
 }
+
+export const isLive = ({status}) => LIVE.includes(status);
 
 export const deskGroupOf = ({status}) =>
   ({request: 'new', confirmed: 'upcoming'})[status] ?? 'past';
@@ -116,8 +114,8 @@ const actions = {
   decline: {from: ['request'], plan: decline},
   complete: {from: ['confirmed'], plan: complete},
   providerCancel: {from: ['confirmed'], plan: providerCancel},
-  curatorCancel: {from: ['request', 'confirmed'], plan: providerCancel},
-  travelerCancel: {from: ['request', 'confirmed'], plan: travelerCancel},
+  curatorCancel: {from: LIVE, plan: providerCancel},
+  travelerCancel: {from: LIVE, plan: travelerCancel},
 };
 
 /**

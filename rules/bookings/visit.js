@@ -36,12 +36,20 @@ export function checkMessage(booking, now) {
 }
 
 /** The starts that a booking holds or hopes for. */
-export function liveStartsOf({status, options, confirmedStart}) {
+function liveStartsOf({status, options, confirmedStart}) {
   if (status === 'request') {
     return timesOf(options).map(({start}) => start);
   }
   return status === 'confirmed' ? [millisOf(confirmedStart)] : [];
 }
+
+/** The booking, if any, that already holds or hopes for a program at a time. */
+export const bookingFor = (bookings, programId, {date, slot}) =>
+  bookings.find(
+    booking =>
+      booking.programId === programId &&
+      liveStartsOf(booking).includes(instantOf(date, slot)),
+  );
 
 /** The bookings that a visit to `program` could collide with, each at its first such time. */
 export const overlapsOf = (bookings, program, options) =>

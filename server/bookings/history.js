@@ -1,4 +1,4 @@
-import {LAPSE} from '@ongi/rules/bookings/states';
+import {historyWithLapse} from '@ongi/rules/bookings/states';
 import {sql, when} from '../database/sql.js';
 import {hasStatus} from './records.js';
 
@@ -36,18 +36,6 @@ export function writeWithEvent(
       )::text)`);
 }
 
-/** A lapse is part of the history from the moment it happens, stored or not. */
-function withLapse(events, {status, canceledBy, updatedAt}) {
-  const {kind, side} = LAPSE;
-  const isMissing =
-    status === 'canceled' &&
-    !canceledBy &&
-    !events.some(event => event.kind === kind);
-  return isMissing
-    ? [...events, {kind, side, message: null, at: updatedAt}]
-    : events;
-}
-
 const rowsOf = (rows, id) =>
   rows.filter(row => row.ownerId === id).map(({ownerId, ...row}) => row);
 
@@ -80,7 +68,7 @@ export async function withHistories(
   ]);
   return bookings.map(booking => ({
     ...booking,
-    history: withLapse(rowsOf(events, booking.id), booking),
+    history: historyWithLapse(rowsOf(events, booking.id), booking),
     change: rowsOf(changes, booking.id)[0] ?? null,
     original: originals.find(({id}) => id === booking.replacesId) ?? null,
   }));

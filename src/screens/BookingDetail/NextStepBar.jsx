@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button.jsx';
+import {Inline, Stack} from '../../components/Layout.jsx';
+import {ProblemNotice} from '../../components/Notice.jsx';
+import {ActionBar} from '../../components/Screen.jsx';
+import {ReviewButton} from '../ReviewEditor/ReviewButton.jsx';
+import {useBookingLinks} from './useBookingLinks.js';
+
+function NextStep({booking}) {
+  const {t} = useTranslation();
+  const {openPass, openBooking, rebook} = useBookingLinks(booking);
+  const rebooking = {label: t('bookings.detail.rebook'), onPress: rebook};
+  if (booking.status === 'confirmed') {
+    return (
+      <Button
+        icon="ticket-confirmation-outline"
+        label={t('bookings.openPass')}
+        onPress={openPass}
+      />
+    );
+  }
+  if (booking.status === 'completed') {
+    return (
+      <Inline>
+        <Button kind="outline" {...rebooking} />
+        <Stack grow>
+          <ReviewButton booking={booking} />
+        </Stack>
+      </Inline>
+    );
+  }
+  return booking.change ? (
+    <Button
+      label={t('bookings.detail.links.viewNew')}
+      onPress={() => openBooking(booking.change)}
+    />
+  ) : (
+    <Button {...rebooking} />
+  );
+}
+
+/** A request has no bar, as the next step is the place's. */
+export function NextStepBar({booking, problem}) {
+  const isWaiting = booking.status === 'request';
+  return isWaiting && !problem ? null : (
+    <ActionBar>
+      <ProblemNotice problem={problem} />
+      {!isWaiting && <NextStep booking={booking} />}
+    </ActionBar>
+  );
+}

@@ -1,0 +1,73 @@
+import {STATUSES} from '@ongi/rules/bookings/vocabulary';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button.jsx';
+import {Chip, ChipRow} from '../../components/Chip.jsx';
+import {EmptyState} from '../../components/EmptyState.jsx';
+import {useGoToTab} from '../../components/navigation.js';
+import {PagedList} from '../../components/PagedList.jsx';
+import {Screen} from '../../components/Screen.jsx';
+import {RowsSkeleton} from '../../components/skeleton/Skeleton.jsx';
+import {itemsOf, useBookingListQuery} from '../../store/bookings.js';
+import {BookingRow} from './BookingRow.jsx';
+import {ListHeader} from './ListHeader.jsx';
+
+const renderBooking = ({item}) => <BookingRow booking={item} />;
+
+function NoBookings({status, onShowAll}) {
+  const {t} = useTranslation();
+  const goToTab = useGoToTab();
+  return status ? (
+    <EmptyState
+      icon="calendar-blank-outline"
+      title={t(`bookings.list.noneWithStatus.${status}`)}>
+      <Button
+        kind="outline"
+        label={t('bookings.list.showAll')}
+        onPress={onShowAll}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="calendar-heart"
+      title={t('bookings.list.empty')}
+      message={t('bookings.list.emptyHelp')}>
+      <Button
+        label={t('bookings.findPlace')}
+        onPress={() => goToTab('Discover')}
+      />
+    </EmptyState>
+  );
+}
+
+export default function MyBookings() {
+  const {t} = useTranslation();
+  const [status, setStatus] = useState(null);
+  const query = useBookingListQuery(status);
+  const hasRows = itemsOf(query.currentData).length > 0;
+  return (
+    <Screen title={t('common.tabs.MyBookings')}>
+      <ChipRow role="radiogroup" label={t('bookings.list.filter')}>
+        {[null, ...STATUSES].map(each => (
+          <Chip
+            key={each}
+            role="radio"
+            label={t(each ? `common.status.${each}` : 'common.all')}
+            selected={each === status}
+            onPress={() => setStatus(each)}
+          />
+        ))}
+      </ChipRow>
+      <PagedList
+        key={status}
+        query={query}
+        skeleton={<RowsSkeleton withPhoto />}
+        renderItem={renderBooking}
+        ListHeaderComponent={
+          hasRows ? <ListHeader showsNextVisit={!status} /> : null
+        }
+        empty={<NoBookings status={status} onShowAll={() => setStatus(null)} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import {MAX_PARTY_SIZE} from '@ongi/rules/bookings/limits';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Chip, ChipGroup} from '../../components/Chip.jsx';
+import {Section} from '../../components/Section.jsx';
+
+const SIZES = Array.from({length: MAX_PARTY_SIZE}, (_, index) => index + 1);
+
+export function PartyField({form}) {
+  const {t} = useTranslation();
+  const {field} = useController({control: form.control, name: 'partySize'});
+  return (
+    <Section title={t('bookings.form.party')}>
+      <ChipGroup role="radiogroup" label={t('bookings.form.party')}>
+        {SIZES.map(count => (
+          <Chip
+            key={count}
+            role="radio"
+            label={t('terms.guests', {count})}
+            selected={field.value === count}
+            onPress={() => field.onChange(count)}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,84 @@
+import {replacementRefusal} from '@ongi/rules/bookings/request';
+import {offerRefusal} from '@ongi/rules/bookings/slots';
+import {formatInstant} from '@ongi/rules/format';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Band} from '../../components/Band.jsx';
+import {Stack} from '../../components/Layout.jsx';
+import {Notice} from '../../components/Notice.jsx';
+import {ProgramPreview} from '../../components/ProgramPreview.jsx';
+import {ScrollBody} from '../../components/Screen.jsx';
+import {useServerNow} from '../../store/clock.js';
+import {BeforeSending} from './BeforeSending.jsx';
+import {NoRequests} from './NoRequests.jsx';
+import {PartyField} from './PartyField.jsx';
+import {PersonalFields} from './PersonalFields.jsx';
+import {SendBar} from './SendBar.jsx';
+import {TimeFields} from './TimeFields.jsx';
+import {TimeWarnings} from './TimeWarnings.jsx';
+import {useAnswerOutlook} from './useAnswerOutlook.js';
+import {useRequestForm} from './useRequestForm.js';
+import {useReveal} from './useReveal.js';
+
+export function RequestFields({place, programId, original, onOutdated}) {
+  const {t} = useTranslation();
+  const now = useServerNow();
+  const [hint, setHint] = useState();
+  const {scrollProps, reveal} = useReveal();
+  const outlook = useAnswerOutlook(place);
+  const {form, hasInput, leaveQuestion} = useRequestForm({
+    programId,
+    original,
+    onOutdated,
+  });
+  const program = place.programs.find(({id}) => id === programId);
+  const offer = {place, program, now};
+  const refusal =
+    offerRefusal(offer) ?? (original && replacementRefusal(offer, original));
+
+  // What has been entered stays in view, since a pause may soon be lifted.
+  if (refusal && !(hasInput && program)) {
+    return (
+      <>
+        <NoRequests refusal={refusal} original={original} />
+        {leaveQuestion}
+      </>
+    );
+  }
+  return (
+    <>
+      <ScrollBody {...scrollProps}>
+        <Band>
+          <Stack padded>
+            <ProgramPreview
+              photo={place.photos[0]}
+              placeName={place.name}
+              title={program.title}
+              terms={program}
+            />
+            {original && (
+              <Notice
+                tone="good"
+                message={t('bookings.form.holds', {
+                  time: formatInstant(original.confirmedStart),
+                })}
+              />
+            )}
+          </Stack>
+        </Band>
+        <TimeFields
+          form={form}
+          offer={offer}
+          onHint={setHint}
+          onTimesShown={reveal}
+        />
+        <TimeWarnings form={form} program={program} outlook={outlook} />
+        <PartyField form={form} />
+        <PersonalFields form={form} place={place} />
+        <BeforeSending form={form} offer={offer} outlook={outlook} />
+      </ScrollBody>
+      <SendBar form={form} hint={hint} refusal={refusal} />
+      {leaveQuestion}
+    </>
+  );
+}

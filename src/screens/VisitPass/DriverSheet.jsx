@@ -1,0 +1,32 @@
+import {localAddress} from '@ongi/rules/places/mapLinks';
+import {useTranslation} from 'react-i18next';
+import {Divider, Stack} from '../../components/Layout.jsx';
+import {Sheet} from '../../components/Sheet.jsx';
+import {Text} from '../../components/Text.jsx';
+
+/** The address, large enough to read from the front seat. */
+export function DriverSheet({place, onClose}) {
+  const {t} = useTranslation();
+  return (
+    <Sheet title={t('bookings.pass.showDriver')} onClose={onClose}>
+      <Stack gap="lg" lang="ko">
+        <Text variant="title" color="brand">
+          {t('bookings.pass.driverKo')}
+        </Text>
+        <Text variant="display" selectable lineBreakStrategyIOS="hangul-word">
+          {localAddress(place)}
+        </Text>
+        <Stack gap="xs">
+          <Text variant="title">{place.nameKo ?? place.name}</Text>
+          {place.phone ? (
+            <Text variant="title" weight="regular">
+              {place.phone}
+            </Text>
+          ) : null}
+        </Stack>
+      </Stack>
+      <Divider />
+      <Text color="caption">{t('bookings.pass.driverMeaning')}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {Button} from '../../components/Button.jsx';
+import {OpenInMaps} from '../../components/OpenInMaps.jsx';
+import {Fact} from '../../components/Row.jsx';
+import {Section} from '../../components/Section.jsx';
+import {useToast} from '../../components/Toast.jsx';
+import {useBookingPlaceQuery} from '../../store/bookings.js';
+
+export function GettingThere({booking: {id, place}}) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const directions = useBookingPlaceQuery(id).currentData?.directions;
+  const address = [place.address, place.addressKo].filter(Boolean).join('\n');
+  const facts = [
+    {name: 'address', icon: 'map-marker-outline', text: address},
+    {name: 'station', icon: 'subway-variant', text: place.nearestStation},
+    {name: 'directions', icon: 'walk', text: directions},
+  ].filter(({text}) => text);
+
+  const call = () =>
+    Linking.openURL(`tel:${place.phone.replace(/[^\d+]/g, '')}`).catch(() =>
+      toast(t('bookings.pass.callFailed')),
+    );
+
+  return (
+    <Section title={t('bookings.pass.gettingThere')}>
+      {facts.map(({name, icon, text}) => (
+        <Fact key={name} icon={icon} label={t(`bookings.pass.${name}`)}>
+          {text}
+        </Fact>
+      ))}
+      {place.phone ? (
+        <Button
+          kind="outline"
+          icon="phone-outline"
+          label={t('bookings.pass.call', {phone: place.phone})}
+          onPress={call}
+        />
+      ) : null}
+      <OpenInMaps place={place} />
+    </Section>
+  );
+}
