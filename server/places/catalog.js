@@ -1,4 +1,5 @@
 import {LRUCache} from 'lru-cache';
+import {createCardShelf} from './cards.js';
 import {loadPlace} from './records.js';
 
 const MAX_CACHED_PLACES = 5000;
@@ -10,18 +11,29 @@ const MAX_CACHED_PLACES = 5000;
 export function createCatalog({db, bus, clock}) {
   const perPlaceCaches = [];
   const catalogWideCaches = [];
+  const shelf = createCardShelf({db, bus, clock});
 
-  const remembering = caches => (max, load) => {
-    const cache = new LRUCache({max});
+  const remembering = caches => (max, load, sizeOf) => {
+    const cache = new LRUCache({maxSize: max});
     caches.push(cache);
+
     // Keeping the promise lets a change drop a load that is still under way.
+    function keep(key, loading) {
+      const takeOut = () => cache.peek(key) === loading && cache.delete(key);
+      cache.set(key, loading, {size: 1});
+      loading.then(value => {
+        if (sizeOf && takeOut()) {
+          cache.set(key, loading, {size: sizeOf(value)});
+        }
+      }, takeOut);
+    }
+
     return (key, ...rest) => {
       let value = cache.get(key);
       if (!value) {
         value = load(key, ...rest);
         if (bus.listening) {
-          cache.set(key, value);
-          value.catch(() => cache.delete(key));
+          keep(key, value);
         }
       }
       return value;
@@ -29,6 +41,7 @@ export function createCatalog({db, bus, clock}) {
   };
 
   function forget(placeId) {
+    shelf.forget(placeId);
     perPlaceCaches.forEach(cache =>
       placeId ? cache.delete(placeId) : cache.clear(),
     );
@@ -39,13 +52,18 @@ export function createCatalog({db, bus, clock}) {
 
   const rememberPerPlace = remembering(perPlaceCaches);
   return {
-    /** `(max, async placeId => value)`: kept until that place changes. */
+    /**
+     * `(max, async placeId => value, sizeOf?)`: kept until that place changes.
+     * `max` counts values, or else the units of `sizeOf(value)`.
+     */
     rememberPerPlace,
-    /** `(max, async (key, ...rest) => value)`: kept until any place changes. */
+    /** The same with `async (key, ...rest) => value`: kept until any place changes. */
     rememberCatalogWide: remembering(catalogWideCaches),
     place: rememberPerPlace(MAX_CACHED_PLACES, id =>
       loadPlace({db, clock}, id),
     ),
+    /** The cards of all published places, in no order. */
+    cards: shelf.cards,
     /**
      * Drops one place, or all. A route calls it after its write commits, since
      * the writer's next read can arrive before the announcement does.

@@ -1,4 +1,12 @@
+import {mapUrlOf} from '../maps/mapUrl.js';
+import {reviewsOverview} from '../reviews/records.js';
 import {placeForTravelers} from './records.js';
 
-export const placeDetail = async (app, place, bookedProgramId) =>
-  placeForTravelers(place, bookedProgramId);
+/** All that Place Detail shows. */
+export async function placeDetail(app, place, bookedProgramId) {
+  const [reviews, mapUrl] = await Promise.all([
+    reviewsOverview(app.db, place.id),
+    mapUrlOf(app, place),
+  ]);
+  return {...placeForTravelers(place, bookedProgramId), ...reviews, mapUrl};
+}
