@@ -4,11 +4,12 @@ import {endSession, renewSession} from './sessions.js';
 import {
   clearRefreshCookie,
   presentedRefreshToken,
+  refreshTokenField,
   signInReply,
 } from './signInReply.js';
 import {findUser} from './users.js';
 
-const body = z.object({refreshToken: z.string().max(200).optional()});
+const body = z.object({refreshToken: refreshTokenField});
 
 export default async function sessionRoutes(app) {
   app.post('/auth/refresh', {

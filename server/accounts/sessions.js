@@ -1,4 +1,7 @@
 import {hash, randomBytes} from 'node:crypto';
+import {RECENT_SIGN_IN_MINUTES} from '@ongi/rules/accounts/limits';
+import {accountRefusals} from '@ongi/rules/accounts/refusals';
+import {Refusal} from '@ongi/rules/refusals';
 import {DAY_MS, millisOf, MINUTE_MS} from '@ongi/rules/time';
 import {sql} from '../database/sql.js';
 
@@ -66,13 +69,31 @@ export const endSession = ({db}, refreshToken) =>
     delete from sessions
     where id = (select session_id from refresh_tokens where hash = ${hashOf(refreshToken)})`);
 
+/** Signs a person out everywhere, or everywhere but in `keptSessionId`. */
+export const endSessionsOf = (db, userId, keptSessionId = null) =>
+  db.many(sql`
+    delete from sessions where user_id = ${userId} and id is distinct from ${keptSessionId}`);
+
 export const endIdleSessions = ({db, clock}) =>
   db.many(sql`delete from sessions where expires_at <= ${clock.now()}`);
 
 export const findCaller = ({db, clock}, accessToken) =>
   db.one(sql`
-    select u.id, u.role, u.place_id, t.session_id
+    select u.id, u.role, u.place_id, t.session_id, s.signed_in_at
     from access_tokens t
     join sessions s on s.id = t.session_id
     join users u on u.id = s.user_id
     where t.hash = ${hashOf(accessToken)} and t.expires_at > ${clock.now()}`);
+
+export const markSignedInAgain = ({db, clock}, sessionId) =>
+  db.many(
+    sql`update sessions set signed_in_at = ${clock.now()} where id = ${sessionId}`,
+  );
+
+/** A route's `preHandler`, for changes that an unattended phone must not allow. */
+export async function requireRecentSignIn({server, user}) {
+  const goodUntil = after(user.signedInAt, RECENT_SIGN_IN_MINUTES * MINUTE_MS);
+  if (server.clock.now() > goodUntil) {
+    throw new Refusal(accountRefusals.signInAgain);
+  }
+}

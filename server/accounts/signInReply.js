@@ -1,3 +1,4 @@
+import {z} from '@ongi/rules/fields';
 import {SESSION_IDLE_MS} from './sessions.js';
 
 export const REFRESH_COOKIE = 'ongi_refresh';
@@ -12,10 +13,11 @@ const cookieOptions = ({server}) => ({
   path: '/auth',
 });
 
-export const presentedRefreshToken = request =>
-  usesCookie(request)
-    ? request.cookies[REFRESH_COOKIE]
-    : request.body.refreshToken;
+export const refreshTokenField = z.string().max(200).optional();
+
+/** A browser's refresh token is in its cookie, and a phone's in the body's `field`. */
+export const presentedRefreshToken = (request, field = 'refreshToken') =>
+  usesCookie(request) ? request.cookies[REFRESH_COOKIE] : request.body[field];
 
 /** A browser gets its refresh token as a cookie that scripts cannot read. */
 export function signInReply(reply, user, {accessToken, refreshToken}) {

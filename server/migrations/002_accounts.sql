@@ -22,6 +22,8 @@ create table sign_in_methods (
   subject text not null,
   user_id uuid not null references users on delete cascade,
   password_hash text,
+  -- An address that the provider vouches for. It gets mail, but never signs in.
+  reported_email text,
   -- Encrypted. Kept only to revoke the link when the method goes.
   revocation_secret text,
   primary key (provider, subject),
