@@ -1,0 +1,14 @@
+import {renderAsync} from '@resvg/resvg-js';
+import sharp from 'sharp';
+import {svgOf} from './kit/index.js';
+
+/** Draws the scene of that name in `scenes/`, as a JPEG. */
+export async function renderScene(name) {
+  const {[name]: scene} = await import(`./scenes/${name}.js`);
+  const {pixels, width, height} = await renderAsync(svgOf(scene), {
+    font: {loadSystemFonts: false},
+  });
+  return sharp(pixels, {raw: {width, height, channels: 4}})
+    .jpeg({quality: 96, chromaSubsampling: '4:4:4'})
+    .toBuffer();
+}
