@@ -2,23 +2,38 @@ import {MAX_DAYS_AHEAD} from '../bookings/limits.js';
 import {
   addDays,
   DAY_MINUTES,
+  instantOf,
   koreaDate,
   koreaTime,
+  millisOf,
   minutesOf,
   timeOf,
   weekdayOf,
 } from '../time.js';
 import {isClosedOn, isExtraClosing, openingsAround} from './hours.js';
 
-const bookableDates = today =>
-  Array.from({length: MAX_DAYS_AHEAD + 1}, (_, days) => addDays(today, days));
-
-function nextOpening(place, today, time) {
-  const opensAt = date => place.hours[weekdayOf(date)][0];
-  const date = bookableDates(today).find(
-    day => !isClosedOn(place, day) && (day > today || opensAt(day) > time),
+function bookableDates(now) {
+  const today = koreaDate(now);
+  return Array.from({length: MAX_DAYS_AHEAD + 1}, (_, days) =>
+    addDays(today, days),
   );
-  return date ? {date, slot: opensAt(date)} : null;
+}
+
+const minuteOfDay = now => minutesOf(koreaTime(now));
+
+/** The one of `openingsAround` that is under way, if any. */
+export function openingAt(place, now) {
+  const minute = minuteOfDay(now);
+  return openingsAround(place, koreaDate(now)).find(
+    ({start, end}) => start <= minute && minute < end,
+  );
+}
+
+function nextOpening(place, now) {
+  return bookableDates(now)
+    .filter(date => !isClosedOn(place, date))
+    .map(date => ({date, slot: place.hours[weekdayOf(date)][0]}))
+    .find(({date, slot}) => instantOf(date, slot) > millisOf(now));
 }
 
 /**
@@ -26,21 +41,16 @@ function nextOpening(place, today, time) {
  * more, or `{open: false, next}`, where `next` is a `{date, slot}` or null.
  */
 export function openState(place, now) {
-  const today = koreaDate(now);
-  const time = koreaTime(now);
-  const minute = minutesOf(time);
-  const current = openingsAround(place, today).find(
-    ({start, end}) => start <= minute && minute < end,
-  );
+  const current = openingAt(place, now);
   if (!current) {
-    return {open: false, next: nextOpening(place, today, time)};
+    return {open: false, next: nextOpening(place, now) ?? null};
   }
-  const closesSoon = current.openUntil - minute < DAY_MINUTES;
+  const closesSoon = current.openUntil - minuteOfDay(now) < DAY_MINUTES;
   return {open: true, until: closesSoon ? timeOf(current.openUntil) : null};
 }
 
 /** The bookable dates on which a place is closed although its weekly hours say open. */
 export const upcomingClosures = (place, now) =>
-  bookableDates(koreaDate(now)).filter(
+  bookableDates(now).filter(
     date => place.hours?.[weekdayOf(date)] && isExtraClosing(place, date),
   );

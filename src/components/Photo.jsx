@@ -37,7 +37,7 @@ export const Photo = memo(function ServerPhoto({
           contentFit={contentFit}
           cachePolicy="memory-disk"
           draggable={false}
-          alt={label}
+          accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -1,11 +1,77 @@
-import {keptForAnyone, serverData} from './serverData.js';
+import {MAX_SAVED_PLACES} from '@ongi/rules/places/limits';
+import {useEffect, useMemo} from 'react';
+import {useBookingPlaceQuery} from './bookings.js';
+import {
+  keptForAnyone,
+  keptForUser,
+  pagedEndpoint,
+  serverData,
+} from './serverData.js';
 
-export const {usePlaceQuery} = serverData.injectEndpoints({
+const FIRST_CARDS = 20;
+const CARDS_PER_PAGE = 250;
+
+const placeData = serverData.injectEndpoints({
   endpoints: build => ({
+    catalog: pagedEndpoint(build, {
+      fetchPage: (api, {cursor}) =>
+        api.places.list({cursor, limit: cursor ? CARDS_PER_PAGE : FIRST_CARDS}),
+      providesTags: ['Place'],
+      ...keptForAnyone,
+    }),
     place: build.query({
       query: id => api => api.places.get(id),
       providesTags: ['Place'],
       ...keptForAnyone,
     }),
+    savedPlaces: build.query({
+      query: () => api => api.places.listSaved({limit: MAX_SAVED_PLACES}),
+      providesTags: [{type: 'Place', id: 'saved'}],
+      ...keptForUser,
+    }),
+    setPlaceSaved: build.mutation({
+      query:
+        ({card, saved}) =>
+        api =>
+          saved ? api.places.save(card.id) : api.places.unsave(card.id),
+      onQueryStarted({card, saved}, {dispatch, queryFulfilled}) {
+        const {undo} = dispatch(
+          placeData.util.updateQueryData('savedPlaces', undefined, list => {
+            const others = list.items.filter(({id}) => id !== card.id);
+            list.items = saved ? [card, ...others] : others;
+          }),
+        );
+        queryFulfilled.catch(undo);
+      },
+      invalidatesTags: (result, error) =>
+        error ? [] : [{type: 'Place', id: 'saved'}],
+    }),
   }),
 });
+
+export const {usePlaceQuery, useSavedPlacesQuery, useSetPlaceSavedMutation} =
+  placeData;
+
+/** The `cards` of all places: a short page first, and the rest in the background. */
+export function useCatalog() {
+  const query = placeData.useCatalogInfiniteQuery();
+  const {currentData, hasNextPage, isFetching, error, fetchNextPage} = query;
+  const canGoOn = hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (canGoOn) {
+      fetchNextPage();
+    }
+  }, [canGoOn, currentData, fetchNextPage]);
+  const cards = useMemo(
+    () => currentData?.pages.flatMap(page => page.items) ?? [],
+    [currentData],
+  );
+  return {query, cards};
+}
+
+/** A route's place. Through a booking, it opens even when no longer published. */
+export function useRoutedPlaceQuery({placeId, bookingId}) {
+  const published = usePlaceQuery(placeId, {skip: Boolean(bookingId)});
+  const booked = useBookingPlaceQuery(bookingId, {skip: !bookingId});
+  return bookingId ? booked : published;
+}

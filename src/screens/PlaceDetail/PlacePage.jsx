@@ -6,6 +6,7 @@ import {ActionBar, ScrollBody} from '../../components/Screen.jsx';
 import {Section} from '../../components/Section.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useReducedMotion} from '../../components/useReducedMotion.js';
+import {RatingsBlock} from '../PlaceReviews/RatingsBlock.jsx';
 import {BeforeYouBook} from './BeforeYouBook.jsx';
 import {Character} from './Character.jsx';
 import {Gallery} from './Gallery.jsx';
@@ -66,6 +67,7 @@ export function PlacePage({place: given, preview, titleAction, onOpenProgram}) {
           <>
             <Programs place={place} onOpen={onOpenProgram} />
             <Practicalities place={place} />
+            {!preview && <RatingsBlock place={place} />}
           </>
         )}
       </ScrollBody>

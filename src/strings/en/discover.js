@@ -36,9 +36,9 @@ export default {
   },
   filter: {
     title: 'Filter',
-    none: 'Area, price, date',
-    applied: '{{amount}} applied',
+    none: 'Date, price, area',
     area: 'Area',
+    anywhere: 'Anywhere',
     moreAreas: 'More areas',
     price: 'Price per person',
     anyPrice: 'Any price',
@@ -48,7 +48,6 @@ export default {
     today: 'Today',
     tomorrow: 'Tomorrow',
     pickDate: 'Pick a date',
-    openOn: 'Open {{date}}',
     reset: 'Reset',
     show: 'Show {{counted}}',
   },
@@ -121,6 +120,7 @@ export default {
     openFailed: "We couldn't open that map. Try another",
   },
   program: {
+    title: 'Program',
     priceNote: 'Prices are per person, paid at the place.',
     concerns: 'Recommended for',
     about: 'About this program',
@@ -130,5 +130,6 @@ export default {
     travelersOnly: 'Only travelers can request a booking',
     notOffered: 'No longer offered',
     viewPlace: 'View place',
+    viewPlaceHint: 'Hours, directions, policy and reviews',
   },
 };

@@ -1,0 +1,33 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip, ChipRow, toggled} from '../../components/Chip.jsx';
+
+/** A row of chips for one filter. `words` is where the catalog's strings name its values. */
+export const ChoiceChips = memo(function ChipsOfFilter({
+  filter,
+  words,
+  allLabel,
+  values,
+  chosen,
+  onChange,
+}) {
+  const {t} = useTranslation();
+  return (
+    <ChipRow label={t(`discover.${words}`)}>
+      <Chip
+        plain
+        label={allLabel}
+        selected={chosen.length === 0}
+        onPress={() => onChange({[filter]: []})}
+      />
+      {values.map(value => (
+        <Chip
+          key={value}
+          label={t(`catalog.${words}.${value}`)}
+          selected={chosen.includes(value)}
+          onPress={() => onChange({[filter]: toggled(chosen, value)})}
+        />
+      ))}
+    </ChipRow>
+  );
+});

@@ -1,0 +1,95 @@
+import {findPlaces, NO_FILTERS, SORTS} from '@ongi/rules/places/filter';
+import {MAX_SEARCH_LENGTH} from '@ongi/rules/places/limits';
+import {useCallback, useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {SearchField} from '../../components/forms/TextField.jsx';
+import {IconButton} from '../../components/IconButton.jsx';
+import {Screen} from '../../components/Screen.jsx';
+import {StaleBanner} from '../../components/StaleBanner.jsx';
+import {useCatalog} from '../../store/places.js';
+import {usePosition} from '../../store/position.js';
+import {space} from '../../theme.js';
+import {useSaving} from '../SavedPlaces/useSaving.js';
+import {countedPlaces} from './counts.js';
+import {Needs} from './Needs.jsx';
+import {NoCards} from './NoCards.jsx';
+import {PlaceGrid} from './PlaceGrid.jsx';
+import {SortAndFilter} from './SortAndFilter.jsx';
+
+function summaryOf(t, query, count) {
+  const counted = countedPlaces(t, count);
+  return query.hasNextPage ? t('discover.countSoFar', {counted}) : counted;
+}
+
+export default function Discover({navigation}) {
+  const {t} = useTranslation();
+  const {query, cards} = useCatalog();
+  const {position, locate} = usePosition();
+  const {savedIds, setSaved} = useSaving();
+  const grid = useRef(null);
+  const [criteria, setCriteria] = useState({...NO_FILTERS, sort: SORTS[0]});
+  const change = useCallback(changes => {
+    setCriteria(before => ({...before, ...changes}));
+    grid.current.scrollToOffset({offset: 0, animated: false});
+  }, []);
+  const matches = useMemo(
+    () => findPlaces(cards, {...criteria, position}),
+    [cards, criteria, position],
+  );
+
+  const savedLink = (
+    <IconButton
+      icon="heart-outline"
+      label={t('discover.saved.title')}
+      onPress={() => navigation.navigate('SavedPlaces')}
+    />
+  );
+  return (
+    <Screen wide action={savedLink}>
+      <SearchField
+        label={t('discover.search')}
+        value={criteria.search}
+        maxLength={MAX_SEARCH_LENGTH}
+        onChangeText={search => change({search})}
+        style={styles.search}
+      />
+      {query.currentData && <StaleBanner query={query} />}
+      <PlaceGrid
+        ref={grid}
+        cards={matches}
+        concerns={criteria.concern}
+        position={position}
+        savedIds={savedIds}
+        setSaved={setSaved}
+        onRefresh={query.refetch}
+        ListHeaderComponent={
+          <Needs
+            filters={criteria}
+            onChange={change}
+            summary={query.currentData && summaryOf(t, query, matches.length)}
+          />
+        }
+        empty={
+          <NoCards
+            query={query}
+            hasPlaces={cards.length > 0}
+            onClear={() => change(NO_FILTERS)}
+          />
+        }
+      />
+      {cards.length > 0 && (
+        <SortAndFilter
+          cards={cards}
+          criteria={criteria}
+          locate={locate}
+          onChange={change}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {marginHorizontal: space.gutter, marginBottom: space.md},
+});

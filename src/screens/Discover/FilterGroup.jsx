@@ -1,0 +1,16 @@
+import {ChipGroup} from '../../components/Chip.jsx';
+import {Stack} from '../../components/Layout.jsx';
+import {Text} from '../../components/Text.jsx';
+
+export function FilterGroup({title, role, children}) {
+  return (
+    <Stack gap="xs">
+      <Text variant="subtitle" heading={3}>
+        {title}
+      </Text>
+      <ChipGroup label={title} role={role}>
+        {children}
+      </ChipGroup>
+    </Stack>
+  );
+}

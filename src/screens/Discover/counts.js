@@ -1,0 +1,2 @@
+export const countedPlaces = (t, count) =>
+  t('discover.count', {count, amount: count.toLocaleString('en-US')});

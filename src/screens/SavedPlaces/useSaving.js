@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useToast} from '../../components/Toast.jsx';
+import {
+  useSavedPlacesQuery,
+  useSetPlaceSavedMutation,
+} from '../../store/places.js';
+import {useUser} from '../../store/session.js';
+
+/** Gives `savedIds` and `setSaved(card, saved)`, which first asks for a sign-in if it must. */
+export function useSaving() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const isSignedIn = Boolean(useUser());
+  const query = useSavedPlacesQuery(undefined, {skip: !isSignedIn});
+  const [send] = useSetPlaceSavedMutation();
+  const awaitingSignIn = useRef(null);
+
+  const setSaved = useCallback(
+    async (card, saved) => {
+      if (!isSignedIn) {
+        awaitingSignIn.current = card;
+        toast(t('discover.saved.signIn'));
+        navigation.navigate('Welcome');
+        return;
+      }
+      const {error} = await send({card, saved});
+      if (error) {
+        toast(error.message);
+      }
+    },
+    [isSignedIn, navigation, send, t, toast],
+  );
+
+  useEffect(() => {
+    const forget = () => (awaitingSignIn.current = null);
+    if (isSignedIn && awaitingSignIn.current) {
+      setSaved(awaitingSignIn.current, true);
+      forget();
+    }
+    // Coming back still signed out takes the tap back.
+    return navigation.addListener('focus', forget);
+  }, [isSignedIn, navigation, setSaved]);
+
+  const cards = query.currentData?.items;
+  const savedIds = useMemo(() => new Set(cards?.map(({id}) => id)), [cards]);
+  return {query, savedIds, setSaved};
+}
