@@ -1,46 +1,117 @@
-import {Logger, run} from 'graphile-worker';
+import {Logger} from 'graphile-worker';
 import {createPool} from '../database/database.js';
 import {sql} from '../database/sql.js';
+import {beat, HEARTBEAT_MS} from './heartbeat.js';
+import {startLane} from './lane.js';
+import {repeat} from './repeat.js';
 
-const CONCURRENCY = 6;
+// With graphile-worker's growing pauses, these last about four days.
+const MAX_TRIES = 25;
+const SHARED_CONNECTIONS = 2;
+
+/** Thrown by a task that must not be tried again for at least `seconds`. */
+export class TryLater extends Error {
+  constructor(message, seconds) {
+    super(message);
+    this.seconds = seconds;
+  }
+}
 
 /**
  * Adds a job through `db`, so inside a transaction it commits with the change.
  * A payload holds ids, never a person's details.
  */
-export const enqueue = (db, task, payload, {delaySeconds = 0} = {}) =>
+export const enqueue = (
+  db,
+  task,
+  payload,
+  {delaySeconds = 0, tries = MAX_TRIES} = {},
+) =>
   db.many(sql`
     select 1 from graphile_worker.add_job(
-      ${task}, ${JSON.stringify(payload)}::json,
+      ${task}, ${JSON.stringify(payload)}::json, max_attempts => ${tries},
       run_at => now() + make_interval(secs => ${delaySeconds}))`);
+
+/**
+ * Adds `{task, payload, priority}` jobs in one statement with `claim`, a write
+ * that returns a row only the first time. A higher `priority` number waits longer.
+ */
+export const enqueueOnce = (db, claim, jobs) =>
+  db.many(sql`
+    with claimed as (${claim})
+    select graphile_worker.add_job(task, payload, priority => priority, max_attempts => ${MAX_TRIES})
+    from claimed,
+      json_to_recordset(${JSON.stringify(jobs)}::json) as job(task text, payload json, priority integer)`);
+
+const honouringPauses = perform => async (payload, helpers) => {
+  try {
+    await perform(payload, helpers);
+  } catch (error) {
+    const {job, logger, query} = helpers;
+    const tries = job.max_attempts - job.attempts;
+    if (!(error instanceof TryLater) || tries === 0) {
+      throw error;
+    }
+    logger.warn(error.message);
+    // A failed job's pause cannot be chosen, so a new job takes its place.
+    const usualPause = Math.exp(Math.min(MAX_TRIES - tries, 10));
+    await enqueue(
+      {many: ({text, values}) => query(text, values)},
+      job.task_identifier,
+      payload,
+      {tries, delaySeconds: Math.max(error.seconds, usualPause)},
+    );
+  }
+};
 
 /** A task that throws is tried again, with growing pauses. */
 export function createJobQueue({databaseUrl, log}) {
-  const taskList = {};
-  const pgPool = createPool(databaseUrl, {max: CONCURRENCY});
+  const tasksByLane = {};
   const logger = new Logger(() => (level, message) => {
     if (level === 'error' || level === 'warning') {
       log.warn(message);
     }
   });
-  let runner;
+  let lanes = [];
+  let pgPool;
+  let stopBeating;
+
+  async function checkWorkers() {
+    const forgetful = await beat(
+      pgPool,
+      lanes.map(lane => lane.workerId()),
+    );
+    for (const lane of lanes) {
+      if (!lane.isWorking() || forgetful.includes(lane.workerId())) {
+        lane.restart();
+      }
+    }
+  }
 
   return {
-    define(task, perform) {
-      taskList[task] = perform;
+    /** Each `lane` has its own workers, so a service that hangs holds up only its lane. */
+    define(task, perform, {lane = 'general'} = {}) {
+      (tasksByLane[lane] ??= {})[task] = honouringPauses(perform);
     },
+    checkWorkers,
     async start() {
-      runner = await run({
-        pgPool,
-        taskList,
-        logger,
-        concurrency: CONCURRENCY,
-        noHandleSignals: true,
+      const taskLists = Object.values(tasksByLane);
+      // Each lane keeps one connection to hear of new jobs.
+      pgPool = createPool(databaseUrl, {
+        max: taskLists.length + SHARED_CONNECTIONS,
+        query_timeout: 2 * HEARTBEAT_MS,
       });
+      lanes = taskLists.map(tasks => startLane({tasks, pgPool, logger}));
+      stopBeating = repeat(
+        () => checkWorkers().catch(error => log.error(error)),
+        HEARTBEAT_MS,
+      );
     },
     async stop() {
-      await runner?.stop();
-      await pgPool.end();
+      await stopBeating?.();
+      await Promise.all(lanes.splice(0).map(lane => lane.stop()));
+      await pgPool?.end();
+      pgPool = null;
     },
   };
 }

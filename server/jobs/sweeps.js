@@ -1,3 +1,5 @@
+import {repeat} from './repeat.js';
+
 const SWEEP_EVERY_MS = 30_000;
 
 /**
@@ -6,8 +8,7 @@ const SWEEP_EVERY_MS = 30_000;
  */
 export function createSweeps({log}) {
   const sweeps = [];
-  let timer;
-  let round;
+  let stopRepeating;
 
   async function runAll() {
     for (const sweep of sweeps) {
@@ -19,13 +20,8 @@ export function createSweeps({log}) {
     add: sweep => sweeps.push(sweep),
     runAll,
     start() {
-      timer = setInterval(() => {
-        round ??= runAll().finally(() => (round = null));
-      }, SWEEP_EVERY_MS);
+      stopRepeating = repeat(runAll, SWEEP_EVERY_MS);
     },
-    async stop() {
-      clearInterval(timer);
-      await round;
-    },
+    stop: () => stopRepeating?.(),
   };
 }
