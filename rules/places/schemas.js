@@ -23,7 +23,7 @@ import {
 
 export const MAX_PLACE_PHOTOS = 12;
 
-const dayHours = z
+export const dayHours = z
   .tuple([time, z.union([time, z.literal('24:00')], fieldProblems.notATime)])
   .refine(
     ([open, close]) => open !== close,

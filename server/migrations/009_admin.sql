@@ -11,3 +11,18 @@ create table feedback (
 );
 create index on feedback (handled, seq);
 create index on feedback (user_id);
+
+create index on places (lower(name), id);
+create index on programs (lower(title), id);
+create index on users (lower(display_name), id) where role = 'staff';
+
+-- Bookings across all places.
+create index on bookings (seq);
+create index on bookings (code);
+create index on bookings (status, seq) where status in ('request', 'confirmed');
+create index on bookings using brin (created_at) with (autosummarize = on);
+
+-- Search anywhere within a name or an address.
+create extension if not exists pg_trgm;
+create index on users using gin (display_name gin_trgm_ops, email gin_trgm_ops);
+create index on programs using gin (title gin_trgm_ops, title_ko gin_trgm_ops);
