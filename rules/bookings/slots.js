@@ -6,7 +6,9 @@ import {
   HOUR_MS,
   instantOf,
   koreaDate,
+  koreaTime,
   millisOf,
+  MINUTE_MS,
   minutesOf,
   timeOf,
 } from '../time.js';
@@ -17,6 +19,9 @@ import {bookingProblems, bookingRefusals} from './refusals.js';
 
 export const durationOf = program =>
   program.durationMin ?? DEFAULT_DURATION_MIN;
+
+export const endOf = (booking, start = booking.confirmedStart) =>
+  millisOf(start) + durationOf(booking) * MINUTE_MS;
 
 /** Why a program takes no requests at all, or null when it does. */
 export function offerRefusal({place, program}) {
@@ -95,3 +100,14 @@ export const timesOf = options =>
       slots.map(slot => ({date, slot, start: instantOf(date, slot)})),
     )
     .sort((a, b) => a.start - b.start);
+
+/** An instant as a time with its `start`, like those of `timesOf`. */
+export const timeAt = instant => ({
+  date: koreaDate(instant),
+  slot: koreaTime(instant),
+  start: millisOf(instant),
+});
+
+/** A booking's confirmed time, or else its requested ones, earliest first. */
+export const bookedTimes = ({confirmedStart, options}) =>
+  confirmedStart ? [timeAt(confirmedStart)] : timesOf(options);

@@ -1,18 +1,15 @@
 import {Refusal} from '../refusals.js';
-import {HOUR_MS, instantOf, koreaDate, millisOf, MINUTE_MS} from '../time.js';
+import {HOUR_MS, instantOf, koreaDate, millisOf} from '../time.js';
 import {bookingRefusals} from './refusals.js';
-import {durationOf, timesOf} from './slots.js';
+import {bookedTimes, endOf, timesOf} from './slots.js';
+import {isLive} from './states.js';
 
 // Somebody on the way to a visit just after midnight sets out the day before.
 const TRAVEL_MS = 3 * HOUR_MS;
 
-const endOf = (start, program) =>
-  millisOf(start) + durationOf(program) * MINUTE_MS;
-
 /** A confirmed visit that is still to come, or under way. */
 export const isVisitAhead = (booking, now) =>
-  booking.status === 'confirmed' &&
-  millisOf(now) < endOf(booking.confirmedStart, booking);
+  booking.status === 'confirmed' && millisOf(now) < endOf(booking);
 
 export const nextVisitOf = (bookings, now) =>
   bookings
@@ -36,12 +33,8 @@ export function checkMessage(booking, now) {
 }
 
 /** The starts that a booking holds or hopes for. */
-function liveStartsOf({status, options, confirmedStart}) {
-  if (status === 'request') {
-    return timesOf(options).map(({start}) => start);
-  }
-  return status === 'confirmed' ? [millisOf(confirmedStart)] : [];
-}
+const liveStartsOf = booking =>
+  isLive(booking) ? bookedTimes(booking).map(({start}) => start) : [];
 
 /** The booking, if any, that already holds or hopes for a program at a time. */
 export const bookingFor = (bookings, programId, {date, slot}) =>
@@ -56,7 +49,7 @@ export const overlapsOf = (bookings, program, options) =>
   bookings.flatMap(booking => {
     const time = timesOf(options).find(({start}) =>
       liveStartsOf(booking).some(
-        held => held < endOf(start, program) && start < endOf(held, booking),
+        held => held < endOf(program, start) && start < endOf(booking, held),
       ),
     );
     return time ? [{booking, time}] : [];

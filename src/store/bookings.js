@@ -7,10 +7,6 @@ import {useServerNow} from './clock.js';
 import {keptForUser, pagedEndpoint, serverData} from './serverData.js';
 import {useUser} from './session.js';
 
-// A write that failed offline must not cost the copies that are being read.
-const bookingsOnceSettled = (result, error) =>
-  !error || error.status === 409 ? ['Booking'] : [];
-
 const bookingData = serverData.injectEndpoints({
   endpoints: build => ({
     myBookings: pagedEndpoint(build, {
@@ -23,10 +19,11 @@ const bookingData = serverData.injectEndpoints({
       providesTags: ['Booking'],
       ...keptForUser,
     }),
-    // It has no tag, as an invalidation would drop the copies fetched ahead.
+    // Bookings of one program share a copy.
     bookingPlace: build.query({
       query: booking => api => api.bookings.getPlace(booking.id),
       serializeQueryArgs: ({queryArgs: {programId}}) => ({programId}),
+      providesTags: ['Place'],
       ...keptForUser,
     }),
     unseenBookings: build.query({
@@ -39,19 +36,19 @@ const bookingData = serverData.injectEndpoints({
     }),
     requestBooking: build.mutation({
       query: request => api => api.bookings.request(request),
-      invalidatesTags: bookingsOnceSettled,
+      invalidatesTags: ['Booking'],
     }),
     cancelMyBooking: build.mutation({
       query: input => api => api.bookings.cancel(input),
-      invalidatesTags: bookingsOnceSettled,
+      invalidatesTags: ['Booking'],
     }),
     sendVisitMessage: build.mutation({
       query: input => api => api.bookings.sendMessage(input),
-      invalidatesTags: bookingsOnceSettled,
+      invalidatesTags: ['Booking'],
     }),
     markBookingSeen: build.mutation({
       query: input => api => api.bookings.markSeen(input),
-      invalidatesTags: bookingsOnceSettled,
+      invalidatesTags: ['Booking'],
     }),
   }),
 });

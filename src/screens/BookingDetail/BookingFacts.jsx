@@ -1,4 +1,4 @@
-import {formatOption} from '@ongi/rules/bookings/formatOption';
+import {formatOptions} from '@ongi/rules/bookings/formatOptions';
 import {formatInstant} from '@ongi/rules/format';
 import {useTranslation} from 'react-i18next';
 import {Fact} from '../../components/Row.jsx';
@@ -20,7 +20,7 @@ export function BookingFacts({booking}) {
     {
       icon: 'calendar-clock-outline',
       label: 'detail.requestedTimes',
-      text: options.map(option => formatOption(option)).join('\n'),
+      text: formatOptions(options),
     },
     {
       icon: 'account-multiple-outline',

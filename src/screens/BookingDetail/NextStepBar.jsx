@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
+import {Inline} from '../../components/Layout.jsx';
 import {ProblemNotice} from '../../components/Notice.jsx';
 import {ActionBar} from '../../components/Screen.jsx';
 import {ReviewButton} from '../ReviewEditor/ReviewButton.jsx';
@@ -23,9 +23,7 @@ function NextStep({booking}) {
     return (
       <Inline>
         <Button kind="outline" {...rebooking} />
-        <Stack grow>
-          <ReviewButton booking={booking} />
-        </Stack>
+        <ReviewButton booking={booking} grow />
       </Inline>
     );
   }
@@ -35,7 +33,10 @@ function NextStep({booking}) {
       onPress={() => openBooking(booking.change)}
     />
   ) : (
-    <Button {...rebooking} />
+    <Button
+      kind={booking.suggestedTimes.length > 0 ? 'outline' : 'main'}
+      {...rebooking}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
-import {formatOption} from '@ongi/rules/bookings/formatOption';
-import {koreaDate, koreaTime} from '@ongi/rules/time';
+import {formatOptions} from '@ongi/rules/bookings/formatOptions';
+import {timeAt} from '@ongi/rules/bookings/slots';
+import {formatSlot} from '@ongi/rules/format';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,10 +12,8 @@ import {StatusTag, Tag} from '../../components/Tag.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, radius, space} from '../../theme.js';
 
-const shownOptions = ({confirmedStart, options}) =>
-  confirmedStart
-    ? [{date: koreaDate(confirmedStart), slots: [koreaTime(confirmedStart)]}]
-    : options;
+const timesText = ({confirmedStart, options}) =>
+  confirmedStart ? formatSlot(timeAt(confirmedStart)) : formatOptions(options);
 
 export const BookingRow = memo(function ListedBooking({booking}) {
   const {t} = useTranslation();
@@ -34,11 +33,7 @@ export const BookingRow = memo(function ListedBooking({booking}) {
             {booking.programTitle}
           </Text>
         </Stack>
-        <Text color="secondary">
-          {shownOptions(booking)
-            .map(option => formatOption(option))
-            .join('\n')}
-        </Text>
+        <Text color="secondary">{timesText(booking)}</Text>
         <Inline wrap style={styles.tags}>
           <StatusTag status={status} />
           {replacesId && status === 'request' ? (

@@ -1,7 +1,6 @@
 import {replacementRefusal} from '@ongi/rules/bookings/request';
 import {offerRefusal} from '@ongi/rules/bookings/slots';
 import {formatInstant} from '@ongi/rules/format';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Band} from '../../components/Band.jsx';
 import {Stack} from '../../components/Layout.jsx';
@@ -17,13 +16,14 @@ import {SendBar} from './SendBar.jsx';
 import {TimeFields} from './TimeFields.jsx';
 import {TimeWarnings} from './TimeWarnings.jsx';
 import {useAnswerOutlook} from './useAnswerOutlook.js';
+import {useHint} from './useHint.js';
 import {useRequestForm} from './useRequestForm.js';
 import {useReveal} from './useReveal.js';
 
 export function RequestFields({place, programId, original, onOutdated}) {
   const {t} = useTranslation();
   const now = useServerNow();
-  const [hint, setHint] = useState();
+  const [hint, showHint] = useHint();
   const {scrollProps, reveal} = useReveal();
   const outlook = useAnswerOutlook(place);
   const {form, hasInput, leaveQuestion} = useRequestForm({
@@ -69,7 +69,7 @@ export function RequestFields({place, programId, original, onOutdated}) {
         <TimeFields
           form={form}
           offer={offer}
-          onHint={setHint}
+          onHint={showHint}
           onTimesShown={reveal}
         />
         <TimeWarnings form={form} program={program} outlook={outlook} />

@@ -1,5 +1,5 @@
 import {needsConsent} from '@ongi/rules/bookings/draft';
-import {formatOption} from '@ongi/rules/bookings/formatOption';
+import {formatOptions} from '@ongi/rules/bookings/formatOptions';
 import {formatDate} from '@ongi/rules/format';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -18,11 +18,9 @@ function Summary({values: {options, partySize}}) {
       <Text variant="caption">
         {`${t('terms.guests', {count: partySize})} · ${t('common.koreaTime')}`}
       </Text>
-      {picked.map(option => (
-        <Text key={option.date} weight="medium" color="heading">
-          {formatOption(option)}
-        </Text>
-      ))}
+      <Text weight="medium" color="heading">
+        {formatOptions(picked)}
+      </Text>
     </Stack>
   ) : null;
 }

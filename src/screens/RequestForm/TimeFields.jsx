@@ -12,7 +12,7 @@ import {IconButton} from '../../components/IconButton.jsx';
 import {Inline, Stack} from '../../components/Layout.jsx';
 import {Section} from '../../components/Section.jsx';
 import {Text} from '../../components/Text.jsx';
-import {palette, radius, space} from '../../theme.js';
+import {palette, space} from '../../theme.js';
 
 function DateTimes({offer, option: {date, slots}, onSlot, onRemove, onLayout}) {
   const {t} = useTranslation();
@@ -60,7 +60,7 @@ export function TimeFields({form, offer, onHint, onTimesShown}) {
     justPicked.current = date;
     take(toggleDate(field.value, date));
   }
-  function place(date, {nativeEvent}) {
+  function reportPosition(date, {nativeEvent}) {
     if (justPicked.current === date) {
       justPicked.current = null;
       onTimesShown(nativeEvent.layout.y);
@@ -88,7 +88,7 @@ export function TimeFields({form, offer, onHint, onTimesShown}) {
             take(toggleSlot(field.value, {date: option.date, slot}))
           }
           onRemove={() => pressDate(option.date)}
-          onLayout={event => place(option.date, event)}
+          onLayout={event => reportPosition(option.date, event)}
         />
       ))}
     </>
@@ -98,11 +98,8 @@ export function TimeFields({form, offer, onHint, onTimesShown}) {
 const styles = StyleSheet.create({
   date: {
     marginHorizontal: space.gutter,
-    marginBottom: space.md,
-    paddingLeft: space.md,
-    paddingVertical: space.sm,
-    borderWidth: 1,
-    borderColor: palette.border,
-    borderRadius: radius.control,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: palette.divider,
   },
 });

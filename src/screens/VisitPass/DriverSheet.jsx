@@ -1,5 +1,6 @@
 import {localAddress} from '@ongi/rules/places/mapLinks';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Divider, Stack} from '../../components/Layout.jsx';
 import {Sheet} from '../../components/Sheet.jsx';
 import {Text} from '../../components/Text.jsx';
@@ -13,7 +14,12 @@ export function DriverSheet({place, onClose}) {
         <Text variant="title" color="brand">
           {t('bookings.pass.driverKo')}
         </Text>
-        <Text variant="display" selectable lineBreakStrategyIOS="hangul-word">
+        <Text
+          variant="display"
+          selectable
+          lineBreakStrategyIOS="hangul-word"
+          maxFontSizeMultiplier={1.3}
+          style={styles.address}>
           {localAddress(place)}
         </Text>
         <Stack gap="xs">
@@ -30,3 +36,7 @@ export function DriverSheet({place, onClose}) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  address: {fontSize: 48, lineHeight: 60},
+});

@@ -1,15 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
-import {Button} from '../../components/Button.jsx';
+import {CallButton} from '../../components/CallButton.jsx';
 import {OpenInMaps} from '../../components/OpenInMaps.jsx';
 import {Fact} from '../../components/Row.jsx';
 import {Section} from '../../components/Section.jsx';
-import {useToast} from '../../components/Toast.jsx';
 import {useBookingPlaceQuery} from '../../store/bookings.js';
 
 export function GettingThere({booking: {id, place}}) {
   const {t} = useTranslation();
-  const toast = useToast();
   const directions = useBookingPlaceQuery(id).currentData?.directions;
   const address = [place.address, place.addressKo].filter(Boolean).join('\n');
   const facts = [
@@ -17,11 +14,6 @@ export function GettingThere({booking: {id, place}}) {
     {name: 'station', icon: 'subway-variant', text: place.nearestStation},
     {name: 'directions', icon: 'walk', text: directions},
   ].filter(({text}) => text);
-
-  const call = () =>
-    Linking.openURL(`tel:${place.phone.replace(/[^\d+]/g, '')}`).catch(() =>
-      toast(t('bookings.pass.callFailed')),
-    );
 
   return (
     <Section title={t('bookings.pass.gettingThere')}>
@@ -31,11 +23,9 @@ export function GettingThere({booking: {id, place}}) {
         </Fact>
       ))}
       {place.phone ? (
-        <Button
-          kind="outline"
-          icon="phone-outline"
+        <CallButton
+          phone={place.phone}
           label={t('bookings.pass.call', {phone: place.phone})}
-          onPress={call}
         />
       ) : null}
       <OpenInMaps place={place} />

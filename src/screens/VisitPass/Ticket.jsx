@@ -1,5 +1,5 @@
+import {timeAt} from '@ongi/rules/bookings/slots';
 import {formatSlot} from '@ongi/rules/format';
-import {koreaDate, koreaTime} from '@ongi/rules/time';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Inline, Stack} from '../../components/Layout.jsx';
@@ -26,10 +26,7 @@ export function Ticket({booking}) {
   const {t} = useTranslation();
   const user = useUser();
   const {code, confirmedStart, partySize: count, place} = booking;
-  const time = {
-    date: koreaDate(confirmedStart),
-    slot: koreaTime(confirmedStart),
-  };
+  const time = timeAt(confirmedStart);
   return (
     <View style={styles.ticket}>
       <Stack gap="xs" padded style={styles.stub}>

@@ -22,7 +22,8 @@ export default {
     changeTitle: 'Change time',
     holds: 'Your visit on {{time}} holds until a new time is confirmed.',
     dates: 'When would you like to go?',
-    datesHint: 'Pick one or two dates. The place confirms one of your times.',
+    datesHint:
+      'Offer one or two dates, with a few times on each. The place confirms one of them.',
     timesPicked: '{{amount}} of {{max}} times · Korea time',
     removeDate: 'Remove {{date}}',
     noTimesLeft: 'No times are left on this date.',
@@ -35,16 +36,15 @@ export default {
     },
     party: 'How many of you?',
     preferences: 'Preferences',
-    preferencesSummary:
-      'Pressure, therapist, pregnancy, allergies, focus areas',
+    preferencesSummary: 'Pressure, therapist, allergies and more',
     preferencesHint:
       'The desk reads these in Korean, and meets them where it can.',
     notForPregnancy: 'This place says that it is not for pregnant guests.',
     note: 'Note',
     noteHint: 'Short, simple English works best.',
-    consent: 'Share my note and preferences with this place',
+    consent: 'Share my note and preferences',
     consentDetail:
-      'They can hold health details, so they go in no e-mail or notification.',
+      'They can hold health details. The place reads them in Ongi, never in an e-mail or notification.',
     beforeSending: 'Before you send',
     shared: 'What goes to the place',
     sharedDetail:
@@ -214,7 +214,6 @@ export default {
     station: 'Nearest station',
     directions: 'Directions',
     call: 'Call {{phone}}',
-    callFailed: 'This device cannot make calls',
     showDriver: 'Show the driver',
     driverKo: '기사님, 이 주소로 가 주세요.',
     driverMeaning: 'It says: "Please take me to this address."',
