@@ -24,6 +24,7 @@ export const Photo = memo(function ServerPhoto({
   full,
   label = '',
   contentFit = 'cover',
+  onLoadEnd,
   style,
 }) {
   const serverUrl = useServerUrl();
@@ -36,6 +37,8 @@ export const Photo = memo(function ServerPhoto({
           placeholderContentFit={contentFit}
           contentFit={contentFit}
           cachePolicy="memory-disk"
+          onLoadEnd={onLoadEnd}
+          recyclingKey={url}
           draggable={false}
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}

@@ -1,4 +1,4 @@
-import {lazy, Suspense} from 'react';
+import {lazy, Suspense, useDeferredValue} from 'react';
 
 const Unfetched = ({meanwhile, otherwise = meanwhile}) => otherwise;
 
@@ -11,9 +11,11 @@ export function lazyPart(load) {
     default: await load().catch(() => Unfetched),
   }));
   return function LazyPart(props) {
+    // Even when it is here already, the page round it is painted first.
+    const isDue = useDeferredValue(true, false);
     return (
       <Suspense fallback={props.meanwhile}>
-        <Part {...props} />
+        {isDue ? <Part {...props} /> : props.meanwhile}
       </Suspense>
     );
   };

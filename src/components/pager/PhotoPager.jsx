@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {palette, size, space} from '../../theme.js';
@@ -12,23 +13,33 @@ export function PhotoPager({contentFit, style, children, ...props}) {
   const {t} = useTranslation();
   const {photos, index, onIndexChange} = props;
   const total = photos.length;
+  // A still photo stands in until the slides have it too, so nothing flickers.
+  const [slidesReady, setSlidesReady] = useState(false);
+  const showSlides = () => setSlidesReady(true);
   const step = by => onIndexChange((index + by + total) % total);
-  const renderPhoto = at => (
+  const renderPhoto = (at, onLoadEnd) => (
     <Photo
       full
       url={photos[at]}
       label={t('discover.photos.photo', {number: at + 1, total})}
       contentFit={contentFit}
+      onLoadEnd={onLoadEnd}
       style={styles.photo}
     />
   );
   return (
     <View role="group" aria-label={t('discover.photos.title')} style={style}>
-      <Slides
-        {...props}
-        renderPhoto={renderPhoto}
-        meanwhile={renderPhoto(index)}
-      />
+      {!slidesReady && renderPhoto(index)}
+      <View
+        aria-hidden={!slidesReady}
+        style={[StyleSheet.absoluteFill, !slidesReady && styles.unseen]}>
+        <Slides
+          {...props}
+          renderPhoto={at =>
+            renderPhoto(at, at === index ? showSlides : undefined)
+          }
+        />
+      </View>
       {total > 1 && (
         <>
           <DiscButton
@@ -52,6 +63,7 @@ export function PhotoPager({contentFit, style, children, ...props}) {
 
 const styles = StyleSheet.create({
   photo: {flex: 1, borderRadius: 0, backgroundColor: palette.clear},
+  unseen: {opacity: 0},
   arrow: {position: 'absolute', top: '50%', marginTop: -size.target / 2},
   previous: {left: space.xs},
   next: {right: space.xs},

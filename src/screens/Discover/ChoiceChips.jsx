@@ -2,12 +2,13 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow, toggled} from '../../components/Chip.jsx';
 
-/** A row of chips for one filter. `words` is where the catalog's strings name its values. */
+/** A row of chips for one filter. `words` is where the strings name it and its values. */
 export const ChoiceChips = memo(function ChipsOfFilter({
   filter,
   words,
   allLabel,
   values,
+  icons,
   chosen,
   onChange,
 }) {
@@ -23,6 +24,7 @@ export const ChoiceChips = memo(function ChipsOfFilter({
       {values.map(value => (
         <Chip
           key={value}
+          icon={icons?.[value]}
           label={t(`catalog.${words}.${value}`)}
           selected={chosen.includes(value)}
           onPress={() => onChange({[filter]: toggled(chosen, value)})}

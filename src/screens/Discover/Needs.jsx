@@ -7,6 +7,19 @@ import {useAnnouncement} from '../../components/useAnnouncement.js';
 import {space} from '../../theme.js';
 import {ChoiceChips} from './ChoiceChips.jsx';
 
+const concernIcons = {
+  recovery: 'battery-heart-variant',
+  relaxation: 'spa-outline',
+  'swelling care': 'water-outline',
+  'tension relief': 'hand-heart-outline',
+  'skin firming': 'face-woman-shimmer-outline',
+  'jet lag care': 'airplane',
+  'muscle tension': 'arm-flex-outline',
+  fatigue: 'sleep',
+  puffiness: 'eye-outline',
+  stress: 'meditation',
+};
+
 /** The head of the list: the chips, and a `summary` of what they found. */
 export function Needs({filters, onChange, summary}) {
   const {t} = useTranslation();
@@ -17,7 +30,7 @@ export function Needs({filters, onChange, summary}) {
         <Text variant="section" heading={2} style={styles.inset}>
           {t('discover.needs')}
         </Text>
-        <Text color="secondary" style={styles.inset}>
+        <Text color="secondary" style={[styles.inset, styles.hint]}>
           {t('discover.needsHint')}
         </Text>
         <ChoiceChips
@@ -25,6 +38,7 @@ export function Needs({filters, onChange, summary}) {
           words="concerns"
           allLabel={t('common.all')}
           values={CONCERNS}
+          icons={concernIcons}
           chosen={filters.concern}
           onChange={onChange}
         />
@@ -50,6 +64,7 @@ export function Needs({filters, onChange, summary}) {
 
 const styles = StyleSheet.create({
   band: {gap: space.xs, paddingTop: space.gutter},
+  hint: {marginBottom: space.xs},
   inset: {paddingHorizontal: space.gutter},
   summary: {minHeight: 40, paddingTop: space.sm, paddingBottom: space.md},
 });

@@ -1,7 +1,7 @@
 import {kilometersTo} from '@ongi/rules/places/distance';
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {useCallback, useDeferredValue, useMemo} from 'react';
+import {Keyboard, StyleSheet, useWindowDimensions} from 'react-native';
 import {Inline, Stack} from '../../components/Layout.jsx';
 import {LazyList} from '../../components/PagedList.jsx';
 import {Bone, Skeleton} from '../../components/skeleton/Skeleton.jsx';
@@ -9,6 +9,7 @@ import {size, space} from '../../theme.js';
 import {PlaceCard} from './PlaceCard.jsx';
 
 const COLUMN_WIDTH = 230;
+const ROWS_IN_VIEW = 2;
 const HALF_GAP = space.md / 2;
 
 function useGrid() {
@@ -24,6 +25,28 @@ function useGrid() {
 // Keyed by position, the cards on screen are refilled when a filter changes,
 // which takes much less time than building new ones.
 const byPosition = (card, index) => String(index);
+
+/** A card below the first rows is refilled after those have been painted. */
+function Cell({
+  card: latest,
+  isInView,
+  concerns,
+  position,
+  savedIds,
+  ...props
+}) {
+  const lagging = useDeferredValue(latest);
+  const card = isInView ? latest : lagging;
+  return (
+    <PlaceCard
+      {...props}
+      card={card}
+      leadingConcern={concerns.find(each => card.concerns.includes(each))}
+      kilometers={kilometersTo(card, position)}
+      saved={savedIds.has(card.id)}
+    />
+  );
+}
 
 /** Cards in two columns, or more in a wide window. `concerns` are those asked for. */
 export function PlaceGrid({
@@ -47,16 +70,17 @@ export function PlaceGrid({
       data={cards}
       numColumns={columns}
       keyExtractor={byPosition}
-      initialNumToRender={2}
+      initialNumToRender={ROWS_IN_VIEW}
       maxToRenderPerBatch={1}
       columnWrapperStyle={styles.row}
-      keyboardDismissMode="on-drag"
-      renderItem={({item: card}) => (
-        <PlaceCard
-          card={card}
-          leadingConcern={concerns.find(each => card.concerns.includes(each))}
-          kilometers={kilometersTo(card, position)}
-          saved={savedIds.has(card.id)}
+      onScrollBeginDrag={Keyboard.dismiss}
+      renderItem={({item, index}) => (
+        <Cell
+          card={item}
+          isInView={index < columns * ROWS_IN_VIEW}
+          concerns={concerns}
+          position={position}
+          savedIds={savedIds}
           setSaved={setSaved}
           onOpen={open}
           style={cell}

@@ -7,6 +7,8 @@ import {Fact} from '../../components/Row.jsx';
 
 const MAX_DATES_SHOWN = 8;
 
+const unbroken = text => text.replace(/ /g, '\u00a0');
+
 const listed = (t, words) =>
   words.length > 1
     ? t('discover.hours.and', {
@@ -53,8 +55,9 @@ export function ClosingDays({place, now}) {
         <Fact
           icon="calendar-remove-outline"
           label={t('discover.hours.upcoming')}>
-          {dates.slice(0, MAX_DATES_SHOWN).join(', ')}
-          {amount > 0 && ` ${t('discover.hours.moreDates', {amount})}`}
+          {dates.slice(0, MAX_DATES_SHOWN).map(unbroken).join(', ')}
+          {amount > 0 &&
+            ` ${unbroken(t('discover.hours.moreDates', {amount}))}`}
         </Fact>
       )}
     </>

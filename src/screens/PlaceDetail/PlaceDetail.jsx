@@ -41,6 +41,8 @@ function Heart({place}) {
 export default function PlaceDetail({navigation, route: {params}}) {
   const query = useRoutedPlaceQuery(params);
   const known = query.error?.status === 404 ? null : query.currentData;
+  const openReviews = () =>
+    navigation.navigate('PlaceReviews', {placeId: params.placeId});
   return (
     <Screen
       title={known?.name}
@@ -50,6 +52,7 @@ export default function PlaceDetail({navigation, route: {params}}) {
           <PlacePage
             place={place}
             titleAction={place.published && <Heart place={place} />}
+            onOpenReviews={place.published ? openReviews : undefined}
             onOpenProgram={programId =>
               navigation.navigate('ProgramDetail', {...params, programId})
             }

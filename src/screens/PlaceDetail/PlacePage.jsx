@@ -42,7 +42,13 @@ function Practicalities({place}) {
 }
 
 /** A place as travelers read it. A `preview` leads nowhere and leaves the reviews out. */
-export function PlacePage({place: given, preview, titleAction, onOpenProgram}) {
+export function PlacePage({
+  place: given,
+  preview,
+  titleAction,
+  onOpenProgram,
+  onOpenReviews,
+}) {
   const {t} = useTranslation();
   const place = {...BLANK_PLACE, ...given};
   const page = useRef(null);
@@ -60,7 +66,11 @@ export function PlacePage({place: given, preview, titleAction, onOpenProgram}) {
           {place.photos.length > 0 && (
             <Gallery key={place.photos.join()} photos={place.photos} />
           )}
-          <TitleBlock place={place} action={titleAction} />
+          <TitleBlock
+            place={place}
+            action={titleAction}
+            onOpenReviews={onOpenReviews}
+          />
           <Character place={place} />
         </View>
         {showsAll && (

@@ -1,30 +1,38 @@
 import {hasHours} from '@ongi/rules/places/hours';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Inline, Stack} from '../../components/Layout.jsx';
 import {Fact} from '../../components/Row.jsx';
 import {Tag} from '../../components/Tag.jsx';
+import {Tappable} from '../../components/Tappable.jsx';
 import {Text} from '../../components/Text.jsx';
+import {space} from '../../theme.js';
 import {OpenNow} from './OpenNow.jsx';
 
-function Rating({place: {ratingAvg, ratingCount}}) {
+function Rating({place: {ratingAvg, ratingCount}, onPress}) {
   const {t} = useTranslation();
+  const rating = ratingAvg?.toFixed(1);
   return ratingCount > 0 ? (
-    <Inline>
-      <Tag tone="good" icon="star" label={ratingAvg.toFixed(1)} />
-      <Text color="secondary">
+    <Tappable
+      aria-label={t('discover.card.rated', {rating, count: ratingCount})}
+      disabled={!onPress}
+      onPress={onPress}
+      style={styles.rating}>
+      <Tag tone="good" icon="star" label={rating} />
+      <Text color="heading" style={onPress && styles.link}>
         {t('discover.place.reviews', {count: ratingCount})}
       </Text>
-    </Inline>
+    </Tappable>
   ) : (
     <Tag tone="good" icon="creation" label={t('discover.card.new')} />
   );
 }
 
-export function TitleBlock({place, action}) {
+export function TitleBlock({place, action, onOpenReviews}) {
   const {t} = useTranslation();
   return (
     <Stack gap="sm" padded>
-      <Inline top>
+      <Inline top style={styles.heading}>
         <Stack gap="xs" grow>
           {place.category ? (
             <Text variant="eyebrow">
@@ -42,9 +50,21 @@ export function TitleBlock({place, action}) {
         </Stack>
         {action}
       </Inline>
-      <Rating place={place} />
+      <Rating place={place} onPress={onOpenReviews} />
       {place.area ? <Fact icon="map-marker-outline">{place.area}</Fact> : null}
       {hasHours(place) && <OpenNow place={place} />}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {marginRight: -space.md},
+  rating: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: space.sm,
+    marginVertical: -space.sm,
+  },
+  link: {textDecorationLine: 'underline'},
+});
