@@ -12,3 +12,10 @@ export async function renderScene(name) {
     .jpeg({quality: 96, chromaSubsampling: '4:4:4'})
     .toBuffer();
 }
+
+/** A picture as a guest's phone would frame it. */
+export const asSnapshot = bytes =>
+  sharp(bytes)
+    .resize(720, 900, {withoutEnlargement: true})
+    .jpeg({quality: 94})
+    .toBuffer();

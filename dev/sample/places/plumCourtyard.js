@@ -1,0 +1,198 @@
+import {daily, policies} from './terms.js';
+
+export default {
+  ref: 'plum-courtyard',
+  name: 'Plum Courtyard Hanok Spa',
+  nameKo: '매화마당 한옥 스파',
+  category: 'spa',
+  area: 'Bukchon, Seoul',
+  concept:
+    'A 1930s merchant’s house at the quiet top of Bukchon, with four treatment rooms round one old plum tree. The floors are still warmed from below, the Korean way.',
+  vibe: 'Shoes off, voices down. Light comes through paper doors, and the loudest thing is the kettle.',
+  signatureCare:
+    'Pouches of Ganghwa mugwort, steamed in the courtyard and pressed slowly along the back before an oil massage.',
+  highlights: [
+    'Restored hanok with heated ondol floors',
+    'Private rooms for one or two',
+    'Plum tea on the veranda afterwards',
+    'Luggage kept for the day',
+  ],
+  scenes: ['hanokCourtyard', 'treatmentRoom', 'tea', 'footBath'],
+  address: '999-1 Gyedong-gil, Jongno-gu, Seoul',
+  addressKo: '서울 종로구 계동길 999-1',
+  phone: '02-000-0001',
+  nearestStation: 'Anguk Station (Line 3), Exit 3',
+  lat: 37.5803,
+  lng: 126.9866,
+  directions:
+    'From Exit 3, take the first lane on the left and walk uphill for six minutes. Look for a wooden gate with a paper lantern, and ring the brass bell.',
+  facts: {
+    admits: 'everyone',
+    tattoos: 'welcome',
+    nudity: 'partial',
+    pregnancy: 'ask',
+    english: 'fluent',
+    foreignCards: 'accepted',
+  },
+  refundPolicy: policies.dayBefore,
+  hours: daily('10:00', '21:00'),
+  desk: {staff: ['jisoo', 'minjun'], answerMinutes: 14},
+  programs: [
+    {
+      ref: 'mugwort',
+      title: 'Mugwort Ondol Ritual',
+      titleKo: '쑥 온돌 리추얼',
+      description:
+        'The one to choose if you come only once. You lie on a warm floor bed while steamed mugwort pouches travel from heel to shoulder, followed by an unhurried hour of camellia oil massage.',
+      includes: [
+        'Foot soak in a brass basin',
+        'Warm mugwort compress',
+        '60-minute oil massage',
+        'Plum tea and rice cakes',
+      ],
+      durationMin: 90,
+      priceKrw: 165_000,
+      concerns: ['relaxation', 'muscle tension', 'stress'],
+    },
+    {
+      ref: 'landed',
+      title: 'Just Landed',
+      titleKo: '여독 풀이 케어',
+      description:
+        'Made for the hours between the airport and hotel check-in. A hot shower first, then work on everything an airline seat was unkind to: calves, lower back and neck.',
+      includes: [
+        'Shower and fresh robe',
+        'Leg and back massage',
+        'Warm eye pillow',
+        'Pine nut porridge',
+      ],
+      durationMin: 75,
+      priceKrw: 135_000,
+      concerns: ['jet lag care', 'swelling care', 'fatigue'],
+    },
+    {
+      ref: 'rice',
+      title: 'Rice Water Facial',
+      titleKo: '쌀뜨물 페이셜',
+      description:
+        'An old household beauty habit, done properly. Fine rice bran polishes, a cool mask settles, and two porcelain spoons trace the jaw and brow.',
+      includes: [
+        'Double cleanse',
+        'Rice bran polish',
+        'Porcelain spoon massage',
+        'Hand massage while the mask rests',
+      ],
+      durationMin: 60,
+      priceKrw: 110_000,
+      concerns: ['puffiness', 'skin firming'],
+    },
+    {
+      ref: 'shoulders',
+      title: 'Veranda Neck and Shoulders',
+      titleKo: '툇마루 목·어깨 케어',
+      description:
+        'A seated, fully clothed pause between two palaces, with the doors slid open to the courtyard.',
+      includes: [
+        'Hot towel',
+        'Neck, shoulder and scalp massage',
+        'Seasonal tea',
+      ],
+      durationMin: 40,
+      priceKrw: 65_000,
+      concerns: ['tension relief', 'muscle tension'],
+    },
+    {
+      ref: 'harvest',
+      title: 'Harvest Moon Soak',
+      titleKo: '보름달 입욕',
+      description:
+        'A seasonal evening bath of chrysanthemum and pine needles, drawn in a wooden tub under the eaves.',
+      includes: [
+        'Private herbal bath',
+        'Shoulder massage',
+        'Songpyeon rice cakes',
+      ],
+      durationMin: 60,
+      priceKrw: 98_000,
+      concerns: ['relaxation'],
+      active: false,
+    },
+  ],
+  reviews: [
+    {
+      guest: 'sofia',
+      program: 'mugwort',
+      rating: 5,
+      text: 'The best ninety minutes of our two weeks in Korea. Warm floor, the smell of mugwort, rain on the tiles. Nobody hurried us over the tea afterwards.',
+      scenes: ['hanokCourtyard', 'tea'],
+    },
+    {
+      guest: 'daniel',
+      program: 'landed',
+      rating: 5,
+      text: 'Came straight off a 13-hour flight with my suitcase. They stored it, pointed me to the shower and sent me out again a human being.',
+    },
+    {
+      guest: 'aiko',
+      program: 'rice',
+      rating: 5,
+      text: 'Very gentle, and every step was explained before it began. The cold porcelain spoons are a lovely idea.',
+      scenes: ['treatmentRoom'],
+    },
+    {
+      guest: 'lukas',
+      program: 'shoulders',
+      rating: 4,
+      text: 'Excellent hands and a beautiful house. The lane is steeper than it looks on the map, so allow ten minutes from the station.',
+    },
+    {
+      guest: 'priya',
+      program: 'mugwort',
+      rating: 5,
+      text: 'I ticked nut allergy in the request and they had a different oil ready without my having to ask. That kind of care runs through the whole place.',
+    },
+    {
+      guest: 'chloe',
+      program: 'landed',
+      rating: 5,
+      text: 'Confirmed within a quarter of an hour. The porridge at the end was exactly what I did not know I needed.',
+      scenes: ['footBath'],
+    },
+    {
+      guest: 'omar',
+      program: 'mugwort',
+      rating: 5,
+      text: 'Booked for my mother and me. We had a room together and she is still talking about it.',
+    },
+    {
+      guest: 'hannah',
+      program: 'rice',
+      rating: 5,
+      text: 'Calm, spotless and no attempt to sell me anything. I fell asleep under the mask.',
+    },
+    {
+      guest: 'wei',
+      program: 'shoulders',
+      rating: 5,
+      text: 'Slotted this in between Gyeongbokgung and Changdeokgung. Forty minutes, and my camera bag felt half the weight.',
+    },
+    {
+      guest: 'mateo',
+      program: 'mugwort',
+      rating: 5,
+      text: 'I asked for firm pressure and got it. Sitting on the veranda afterwards was worth the price by itself.',
+    },
+    {
+      guest: 'ingrid',
+      program: 'landed',
+      rating: 5,
+      text: 'A soft landing in a very big city. I slept right through my first night.',
+    },
+    {
+      guest: 'amara',
+      program: 'mugwort',
+      rating: 5,
+      text: 'Second visit in one trip. They remembered which tea I liked.',
+    },
+  ],
+};
