@@ -12,6 +12,7 @@ import {
 } from '../fields.js';
 import {fieldProblems} from '../refusals.js';
 import {WEEKDAYS} from '../time.js';
+import {coordinateProblems} from './coordinates.js';
 import {
   CATEGORIES,
   CONCERNS,
@@ -50,6 +51,9 @@ const closedWeek = z.object({
   weeks: set(z.literal(WEEKS_OF_MONTH), {max: WEEKS_OF_MONTH.length}),
 });
 
+// `coordinatesProblem` judges the pair, so a swapped one must get past this.
+const degrees = z.number(coordinateProblems.unreadable).nullish();
+
 const line = optionalText({max: 200});
 const prose = optionalText({max: 2000});
 const bullets = list(text({max: 200}), {max: 20});
@@ -69,8 +73,8 @@ export const placeSchema = z.object({
   addressKo: line,
   phone: optionalText({max: 40}),
   nearestStation: line,
-  lat: z.number().min(-90).max(90).nullish(),
-  lng: z.number().min(-180).max(180).nullish(),
+  lat: degrees,
+  lng: degrees,
   directions: prose,
   refundPolicy: prose,
   facts: facts.optional(),
