@@ -1,10 +1,9 @@
-import {durationOf} from '../bookings/slots.js';
+import {bookedTimes, durationOf} from '../bookings/slots.js';
 import {openingsAround} from '../places/hours.js';
 import {invalidFields} from '../refusals.js';
 import {addDays, koreaDate, millisOf, minutesOf} from '../time.js';
 import {MAX_CLOSING_DAYS_AHEAD} from './limits.js';
 import {closingProblems} from './refusals.js';
-import {bookedTimes} from './visits.js';
 
 /** The dates that staff can close or reopen. */
 export const closableDates = now => ({

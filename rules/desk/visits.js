@@ -1,31 +1,9 @@
-import {durationOf, timesOf} from '../bookings/slots.js';
-import {
-  DAY_MS,
-  HOUR_MS,
-  instantOf,
-  koreaDate,
-  koreaTime,
-  millisOf,
-  MINUTE_MS,
-} from '../time.js';
+import {endOf} from '../bookings/slots.js';
+import {DAY_MS, HOUR_MS, instantOf, koreaDate, millisOf} from '../time.js';
 
 /** A visit this close before or after a slot counts as being around it. */
 export const AROUND_MS = HOUR_MS;
 const NIGHT_MS = 5 * HOUR_MS;
-
-/** An instant as a `{date, slot, start}`, like those of `timesOf`. */
-export const timeAt = instant => ({
-  date: koreaDate(instant),
-  slot: koreaTime(instant),
-  start: millisOf(instant),
-});
-
-/** A booking's confirmed time, or else its requested ones, earliest first. */
-export const bookedTimes = ({confirmedStart, options}) =>
-  confirmedStart ? [timeAt(confirmedStart)] : timesOf(options);
-
-export const endOf = (booking, start = booking.confirmedStart) =>
-  millisOf(start) + durationOf(booking) * MINUTE_MS;
 
 /** Today in Korea, stretched at both ends so that midnight does not split a night shift. */
 export function deskDay(now) {

@@ -1,5 +1,5 @@
-import {offerRefusal, timesOf} from '@ongi/rules/bookings/slots';
-import {AROUND_MS, endOf, visitsAround} from '@ongi/rules/desk/visits';
+import {endOf, offerRefusal, timesOf} from '@ongi/rules/bookings/slots';
+import {AROUND_MS, visitsAround} from '@ongi/rules/desk/visits';
 import {DAY_MS} from '@ongi/rules/time';
 import {withHistory} from '../bookings/history.js';
 import {hasStatus, presentBooking} from '../bookings/records.js';

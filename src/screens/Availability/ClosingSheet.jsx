@@ -13,7 +13,7 @@ import {size} from '../../theme.js';
 import {useDeskWords} from '../DeskBooking/useDeskWords.js';
 import {BookingRow} from '../Inbox/BookingRow.jsx';
 
-function AffectedBookings({bookings, now}) {
+function AffectedBookings({bookings, date, now}) {
   const {t} = useDeskWords();
   const navigation = useNavigation();
   if (bookings.length === 0) {
@@ -31,6 +31,7 @@ function AffectedBookings({bookings, now}) {
           <BookingRow
             key={booking.id}
             stored={booking}
+            leadDate={date}
             now={now}
             style={styles.row}
             onPress={() =>
@@ -75,7 +76,9 @@ export function ClosingSheet({date, isClosed, now, onClose}) {
       onConfirm={save}
       onClose={onClose}>
       <Loaded query={closing} skeleton={skeleton}>
-        {({bookings}) => <AffectedBookings bookings={bookings} now={now} />}
+        {({bookings}) => (
+          <AffectedBookings bookings={bookings} date={date} now={now} />
+        )}
       </Loaded>
     </ConfirmSheet>
   );

@@ -1,23 +1,34 @@
 import {deskGroupOf, hasStarted} from '@ongi/rules/bookings/states';
+import {visitsAround} from '@ongi/rules/desk/visits';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button.jsx';
 import {Inline} from '../../components/Layout.jsx';
 import {ProblemNotice} from '../../components/Notice.jsx';
 import {ActionBar} from '../../components/Screen.jsx';
+import {Text} from '../../components/Text.jsx';
 import {useAttempt} from '../../components/useAttempt.js';
 import {useAnswer} from './useAnswer.js';
 import {useDeskWords} from './useDeskWords.js';
 
 /** The yellow answer, which needs no sheet, beside the `other` one. */
-function Answers({booking, verb, input, onSettled, other, ...button}) {
+function Answers({
+  booking,
+  verb,
+  input,
+  onSettled,
+  other,
+  children,
+  ...button
+}) {
   const {attempt, pending, problem} = useAttempt(
     useAnswer(booking, verb, onSettled),
   );
   return (
     <ActionBar>
       <ProblemNotice problem={problem} />
+      {children}
       <Inline style={styles.buttons}>
-        <Button kind="outline" {...other} />
+        <Button kind="outline" {...other} style={styles.other} />
         <Button
           {...button}
           grow
@@ -26,6 +37,22 @@ function Answers({booking, verb, input, onSettled, other, ...button}) {
         />
       </Inline>
     </ActionBar>
+  );
+}
+
+/** The picked time's row may be out of view, so a clash is repeated by the button. */
+function TimeCaption({booking, time}) {
+  const {t} = useDeskWords();
+  const count = visitsAround(booking, time, booking.nearbyVisits).filter(
+    visit => visit.overlaps,
+  ).length;
+  return (
+    <Inline>
+      <Text variant="caption" weight="medium" color="danger" grow>
+        {count > 0 && t('desk.confirm.overlaps', {count})}
+      </Text>
+      <Text variant="caption">{t('common.koreaTime')}</Text>
+    </Inline>
   );
 }
 
@@ -65,8 +92,9 @@ export function AnswerBar({
         label: t('desk.decline.open'),
         onPress: () => onOpenSheet('decline'),
       }}
-      onSettled={onSettled}
-    />
+      onSettled={onSettled}>
+      {time && <TimeCaption booking={booking} time={time} />}
+    </Answers>
   ) : (
     <Answers
       key="complete"
@@ -81,5 +109,6 @@ export function AnswerBar({
 }
 
 const styles = StyleSheet.create({
+  other: {minWidth: '22%'},
   buttons: {alignItems: 'stretch'},
 });

@@ -1,8 +1,7 @@
-import {timeAt} from '@ongi/rules/desk/visits';
+import {timeAt} from '@ongi/rules/bookings/slots';
 import {formatPrice} from '@ongi/rules/format';
-import {Linking, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Band} from '../../components/Band.jsx';
-import {Button} from '../../components/Button.jsx';
 import {Inline, Stack} from '../../components/Layout.jsx';
 import {Fact} from '../../components/Row.jsx';
 import {StatusTag} from '../../components/Tag.jsx';
@@ -32,7 +31,6 @@ export function BookingHeader({booking}) {
     useDeskWords();
   const isCurator = useUser()?.role === 'curator';
   const price = formatPrice(booking.priceKrw, language);
-  const phone = booking.traveler?.phone;
   return (
     <Band>
       <Stack padded>
@@ -60,17 +58,6 @@ export function BookingHeader({booking}) {
             </Fact>
           )}
         </Stack>
-        {phone ? (
-          <Button
-            kind="outline"
-            icon="phone-outline"
-            label={t('desk.booking.call', {phone})}
-            onPress={() =>
-              Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`)
-            }
-            style={styles.call}
-          />
-        ) : null}
       </Stack>
     </Band>
   );
@@ -85,5 +72,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
   },
   struck: {textDecorationLine: 'line-through'},
-  call: {alignSelf: 'flex-start'},
 });

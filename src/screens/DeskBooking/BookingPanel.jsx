@@ -2,6 +2,8 @@ import {bookingAt} from '@ongi/rules/bookings/states';
 import {timesAhead} from '@ongi/rules/desk/closings';
 import {mayAnswer} from '@ongi/rules/desk/permissions';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CallButton} from '../../components/CallButton.jsx';
 import {Stack} from '../../components/Layout.jsx';
 import {Loaded} from '../../components/Loaded.jsx';
 import {ProblemNotice} from '../../components/Notice.jsx';
@@ -21,6 +23,7 @@ import {RequestedTimes} from './RequestedTimes.jsx';
 const sheets = {decline: DeclineSheet, cancel: CancelSheet};
 
 function OpenBooking({stored}) {
+  const {t} = useTranslation();
   const now = useServerNow();
   const booking = bookingAt(stored, now);
   const canAnswer = mayAnswer(useUser(), booking);
@@ -32,6 +35,7 @@ function OpenBooking({stored}) {
   const time = timesAhead(booking, now).find(
     ({start}) => pickedStart === null || start === pickedStart,
   );
+  const phone = booking.traveler?.phone;
   const OpenSheet = sheets[sheet];
 
   function settle(refusal) {
@@ -60,6 +64,11 @@ function OpenBooking({stored}) {
             }
           />
         )}
+        {phone ? (
+          <Stack padded>
+            <CallButton phone={phone} label={t('desk.booking.call', {phone})} />
+          </Stack>
+        ) : null}
         <History booking={booking} />
       </ScrollBody>
       <AnswerBar

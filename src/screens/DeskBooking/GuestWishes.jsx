@@ -7,28 +7,27 @@ import {Tag} from '../../components/Tag.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, space} from '../../theme.js';
 
-const CAUTION = {tone: 'waiting', icon: 'alert-outline'};
-const lookOfGroup = {pregnancy: CAUTION, allergies: CAUTION};
+const {pregnancy, allergies, focus} = PREFERENCE_GROUPS;
 
-function PreferenceGroup({group, picked}) {
+const needsCare = key =>
+  [...pregnancy.choices, ...allergies.choices].includes(key);
+
+function Preference({name}) {
   const {t} = useTranslation();
-  return picked.length > 0 ? (
-    <Inline top>
-      <Text color="caption" style={styles.groupName}>
-        {t(`terms.preferenceGroups.${group}`)}
-      </Text>
-      <Inline wrap grow gap="xs">
-        {picked.map(key => (
-          <Tag
-            key={key}
-            tone="good"
-            {...lookOfGroup[group]}
-            label={t(`terms.preferences.${key}`)}
-          />
-        ))}
-      </Inline>
-    </Inline>
-  ) : null;
+  const label = t(`terms.preferences.${name}`);
+  if (needsCare(name)) {
+    return <Tag tone="waiting" icon="alert-outline" label={label} />;
+  }
+  return (
+    <Tag
+      tone="good"
+      label={
+        focus.choices.includes(name)
+          ? t('desk.booking.focus', {area: label})
+          : label
+      }
+    />
+  );
 }
 
 export function GuestWishes({booking: {preferences, note}}) {
@@ -39,15 +38,13 @@ export function GuestWishes({booking: {preferences, note}}) {
   return (
     <Section title={t('desk.booking.wishes')}>
       {preferences.length > 0 && (
-        <Stack gap="sm">
-          {Object.entries(PREFERENCE_GROUPS).map(([group, {choices}]) => (
-            <PreferenceGroup
-              key={group}
-              group={group}
-              picked={choices.filter(key => preferences.includes(key))}
-            />
-          ))}
-        </Stack>
+        <Inline wrap>
+          {[...preferences]
+            .sort((a, b) => needsCare(b) - needsCare(a))
+            .map(name => (
+              <Preference key={name} name={name} />
+            ))}
+        </Inline>
       )}
       {note ? (
         <Stack gap="xs" style={styles.note}>
@@ -62,7 +59,6 @@ export function GuestWishes({booking: {preferences, note}}) {
 }
 
 const styles = StyleSheet.create({
-  groupName: {width: 112, paddingTop: 2},
   note: {
     paddingLeft: space.md,
     borderLeftWidth: 3,

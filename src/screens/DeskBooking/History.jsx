@@ -1,4 +1,4 @@
-import {timeAt} from '@ongi/rules/desk/visits';
+import {timeAt} from '@ongi/rules/bookings/slots';
 import {Fact} from '../../components/Row.jsx';
 import {Section} from '../../components/Section.jsx';
 import {useDeskWords} from './useDeskWords.js';

@@ -1,5 +1,5 @@
-import {timesOf} from '@ongi/rules/bookings/slots';
-import {endOf, visitsAround} from '@ongi/rules/desk/visits';
+import {endOf, timesOf} from '@ongi/rules/bookings/slots';
+import {visitsAround} from '@ongi/rules/desk/visits';
 import {koreaTime} from '@ongi/rules/time';
 import {Choice} from '../../components/Choice.jsx';
 import {Stack} from '../../components/Layout.jsx';

@@ -67,5 +67,9 @@ export function BookingList({query, header, order, empty}) {
 }
 
 const styles = StyleSheet.create({
-  order: {paddingHorizontal: space.gutter, paddingTop: space.md},
+  order: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
 });

@@ -1,6 +1,6 @@
+import {bookedTimes} from '@ongi/rules/bookings/slots';
 import {bookingAt, deskGroupOf, hasStarted} from '@ongi/rules/bookings/states';
 import {timesAhead} from '@ongi/rules/desk/closings';
-import {bookedTimes} from '@ongi/rules/desk/visits';
 import {
   formatDate,
   formatNightBefore,
@@ -17,10 +17,16 @@ import {useUser} from '../../store/session.js';
 import {palette, radius, space} from '../../theme.js';
 import {useDeskWords} from '../DeskBooking/useDeskWords.js';
 
-const timesToShow = (booking, now) =>
-  booking.status === 'request'
-    ? timesAhead(booking, now)
-    : bookedTimes(booking);
+const TILE_SIZE = 84;
+
+function timesToShow(booking, now, leadDate) {
+  const times =
+    booking.status === 'request'
+      ? timesAhead(booking, now)
+      : bookedTimes(booking);
+  const lead = times.find(({date}) => date === leadDate) ?? times[0];
+  return [lead, ...times.filter(time => time !== lead)];
+}
 
 function TimeTile({times: [{date, slot}, ...others], isLive}) {
   const {t, language} = useDeskWords();
@@ -33,7 +39,7 @@ function TimeTile({times: [{date, slot}, ...others], isLive}) {
         {slot}
       </Text>
       {isAfterMidnight(slot) && (
-        <Text variant="caption" center>
+        <Text variant="caption" center style={styles.night}>
           {formatNightBefore(date, language)}
         </Text>
       )}
@@ -75,7 +81,8 @@ function Flags({booking, now}) {
   );
 }
 
-export function BookingRow({stored, now, ...props}) {
+/** Of several requested times it shows the first, or the first on `leadDate`. */
+export function BookingRow({stored, now, leadDate, ...props}) {
   const {guestName, partyText, placeName, programText} = useDeskWords();
   const booking = bookingAt(stored, now);
   const reason = useReasonText(booking);
@@ -83,7 +90,7 @@ export function BookingRow({stored, now, ...props}) {
   return (
     <Row {...props}>
       <TimeTile
-        times={timesToShow(booking, now)}
+        times={timesToShow(booking, now, leadDate)}
         isLive={deskGroupOf(booking) !== 'past'}
       />
       <Stack gap="xs" grow>
@@ -116,13 +123,15 @@ export function BookingRow({stored, now, ...props}) {
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: 84,
-    minHeight: 84,
+    minWidth: TILE_SIZE,
+    minHeight: TILE_SIZE,
     alignSelf: 'flex-start',
+    alignItems: 'center',
     justifyContent: 'center',
     padding: space.xs,
     borderRadius: radius.control,
     backgroundColor: palette.divider,
   },
+  night: {maxWidth: TILE_SIZE - 2 * space.xs},
   liveTile: {backgroundColor: palette.band},
 });

@@ -34,6 +34,7 @@ export default {
     code: 'Code {{code}}',
     price: '{{price}} per person, paid at the place',
     call: 'Call {{phone}}',
+    focus: 'Focus: {{area}}',
     wishes: 'From the guest',
     note: 'Note',
     guestSays: 'From the guest: {{message}}',
@@ -73,7 +74,12 @@ export default {
       message: 'Message: {{message}}',
     },
   },
-  confirm: {at: 'Confirm {{time}}', pickTime: 'Pick a time'},
+  confirm: {
+    at: 'Confirm {{time}}',
+    pickTime: 'Pick a time',
+    overlaps_one: 'Overlaps {{count}} confirmed visit',
+    overlaps_other: 'Overlaps {{count}} confirmed visits',
+  },
   complete: {action: 'Mark completed', notYet: 'Not started yet'},
   decline: {
     open: 'Decline',
@@ -91,7 +97,7 @@ export default {
     label: 'Reason',
     other: 'Another reason',
     ownWords: 'Your reason',
-    hint: 'The guest reads this as you write it.',
+    hint: 'The guest sees your exact words.',
     missing: 'Give a reason',
     none: 'None given',
   },
@@ -148,9 +154,9 @@ export default {
     affected_other:
       '{{count}} bookings fall in this closing. They are not canceled: open each to decline or cancel.',
     close: {
-      title: 'Close {{date}}?',
-      help: 'Guests will not be able to request this date.',
-      action: 'Close this date',
+      title: '{{date}} is open',
+      help: 'Mark it as closed, and guests can no longer request it.',
+      action: 'Mark as closed',
       done: '{{date}} is now closed',
     },
     reopen: {

@@ -40,6 +40,7 @@ export default {
     code: '예약 코드 {{code}}',
     price: '1인 {{price}}, 현장 결제',
     call: '{{phone}} 전화 걸기',
+    focus: '{{area}} 집중',
     wishes: '고객 요청 사항',
     note: '메모 (번역되지 않은 원문)',
     guestSays: '고객 메시지: {{message}}',
@@ -78,7 +79,12 @@ export default {
       message: '메시지: {{message}}',
     },
   },
-  confirm: {at: '{{time}} 확정', pickTime: '시간을 선택해 주세요'},
+  confirm: {
+    at: '{{time}} 확정',
+    pickTime: '시간을 선택해 주세요',
+    overlaps_one: '확정된 예약 {{count}}건과 겹칩니다',
+    overlaps_other: '확정된 예약 {{count}}건과 겹칩니다',
+  },
   complete: {action: '방문 완료 처리', notYet: '아직 방문 전입니다'},
   decline: {open: '거절', title: '요청을 거절할까요?', submit: '요청 거절하기'},
   cancel: {
@@ -149,7 +155,7 @@ export default {
     affected_other:
       '휴무와 겹치는 예약이 {{count}}건 있습니다. 자동으로 취소되지 않으니 직접 거절하거나 취소해 주세요.',
     close: {
-      title: '{{date}} 휴무로 지정할까요?',
+      title: '{{date}} 휴무 지정',
       help: '이 날짜에는 새 요청을 받지 않습니다.',
       action: '휴무로 지정',
       done: '{{date}} 휴무로 지정했습니다',
