@@ -26,10 +26,7 @@ function Tab({name, current, onPress}) {
       aria-label={amount ? t('common.newCount', {label, amount}) : label}
       onPress={onPress}
       style={styles.tab}>
-      <View>
-        <Icon name={tabIcons[name][Number(current)]} size={24} color={color} />
-        <CountBadge count={amount} style={styles.badge} />
-      </View>
+      <Icon name={tabIcons[name][Number(current)]} size={24} color={color} />
       <Text
         variant="caption"
         weight="medium"
@@ -38,6 +35,7 @@ function Tab({name, current, onPress}) {
         center>
         {label}
       </Text>
+      <CountBadge count={amount} style={styles.badge} />
     </Tappable>
   );
 }
@@ -77,5 +75,10 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },
-  badge: {position: 'absolute', top: -space.xs, left: space.gutter},
+  badge: {
+    position: 'absolute',
+    top: space.xs,
+    left: '50%',
+    marginLeft: space.xs,
+  },
 });
