@@ -8,3 +8,6 @@ export const CODE_MINUTES = 15;
 
 /** How long a sign-in counts as proof for a sensitive change. */
 export const RECENT_SIGN_IN_MINUTES = 10;
+
+/** Under this age, Korean law asks for a guardian's consent. */
+export const MIN_AGE = 14;

@@ -35,7 +35,7 @@ export const accountRefusals = {
   lastMethod: refusal(
     409,
     'last_method',
-    'This is your only way to sign in. Link another first',
+    'This is your only way to sign in. To unlink it, link another first',
   ),
   deskNeedsEmail: refusal(
     409,
@@ -56,6 +56,12 @@ export const accountRefusals = {
 
 /** Each takes the provider's name. */
 export const providerRefusals = {
+  unfinished: name =>
+    refusal(
+      0,
+      'provider_unfinished',
+      `The ${name} login did not finish. Check your connection and try again`,
+    ),
   refused: name =>
     refusal(
       401,

@@ -24,8 +24,10 @@ export default async function accounts(app) {
   app.register(profileRoutes);
   app.register(credentialRoutes);
 
-  app.jobs.define(MAIL_CODE, payload => mailCode(app, payload));
-  app.jobs.define(REVOKE_LINK, payload => revokeLink(app, payload));
+  // Somebody is waiting for a code, so it does not queue behind booking mail.
+  const lane = 'accounts';
+  app.jobs.define(MAIL_CODE, payload => mailCode(app, payload), {lane});
+  app.jobs.define(REVOKE_LINK, payload => revokeLink(app, payload), {lane});
 
   app.sweeps.add(() => endIdleSessions(app));
   app.sweeps.add(() => dropExpiredCodes(app));

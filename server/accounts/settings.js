@@ -1,22 +1,7 @@
-import {createPrivateKey} from 'node:crypto';
 import {z} from '@ongi/rules/fields';
+import {origin, privateKey} from '../settingFields.js';
 
 const optional = z.string().optional();
-
-const origin = usual =>
-  z
-    .url({protocol: /^https?$/, error: `an origin, like ${usual}`})
-    .transform(url => url.replace(/\/+$/, ''))
-    .default(usual);
-
-const privateKey = z.string().transform((pem, context) => {
-  try {
-    return createPrivateKey(pem.replaceAll('\\n', '\n'));
-  } catch {
-    context.addIssue("the text of the key's .p8 file");
-    return z.NEVER;
-  }
-});
 
 export const accountSettings = {
   OPERATOR_NAME: z.string().default('Ongi'),

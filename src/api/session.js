@@ -10,6 +10,7 @@ export function createSession({send, secrets, storage, emit}) {
   let accessToken = null;
   let userId = null;
   let renewal = null;
+  let settling = null;
   // Moves on whenever the person changes, so a late reply cannot cross over.
   let era = 0;
 
@@ -24,8 +25,10 @@ export function createSession({send, secrets, storage, emit}) {
       }),
     );
 
+  const heldToken = async () => (await secrets?.read()) ?? undefined;
+
   const postRefreshToken = async url =>
-    post(url, {refreshToken: (await secrets?.read()) ?? undefined});
+    post(url, {refreshToken: await heldToken()});
 
   function forget() {
     era += 1;
@@ -59,9 +62,17 @@ export function createSession({send, secrets, storage, emit}) {
         emit({type: 'expired'});
       }
       throw error;
-    } finally {
-      renewal = null;
     }
+  }
+
+  function sharedRenewal() {
+    if (!renewal) {
+      const started = renew().finally(() => {
+        renewal = renewal === started ? null : renewal;
+      });
+      renewal = started;
+    }
+    return renewal;
   }
 
   /** Runs `attempt(accessToken)`, and once more after a shared refresh on a 401. */
@@ -78,7 +89,7 @@ export function createSession({send, secrets, storage, emit}) {
       }
     }
     if (accessToken === tried) {
-      await (renewal ??= renew());
+      await sharedRenewal();
     }
     if (era !== startedIn) {
       throw new Refusal(refusals.signedOut);
@@ -86,8 +97,7 @@ export function createSession({send, secrets, storage, emit}) {
     return attempt(accessToken);
   }
 
-  /** Tells the server of a sign-out that it has not heard of yet. */
-  async function settleSignOut() {
+  async function reportOwedSignOut() {
     if (await storage.getItem(SIGN_OUT_OWED)) {
       await postRefreshToken('/auth/logout');
       await secrets?.clear();
@@ -95,13 +105,20 @@ export function createSession({send, secrets, storage, emit}) {
     }
   }
 
+  /** Tells the server of a sign-out that it has not heard of yet. */
+  const settleSignOut = () =>
+    // One at a time, or a slower report would clear the next person's token.
+    (settling ??= reportOwedSignOut().finally(() => (settling = null)));
+
   return {
     withToken,
     settleSignOut,
     /** Posts to any route that signs in, and gives the user. */
     async signIn(url, credentials) {
       await settleSignOut();
-      const reply = await post(url, credentials);
+      const replacesToken = await heldToken();
+      const reply = await post(url, {...credentials, replacesToken});
+      forget();
       await keep(reply);
       return reply.user;
     },
