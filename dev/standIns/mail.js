@@ -1,20 +1,24 @@
 import {once} from 'node:events';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
+import {whenAwake} from './hanging.js';
 
-/** An SMTP server that keeps what it is sent. Set `down` to make it say "try later". */
+const tryLater = Object.assign(new Error('Try later'), {responseCode: 451});
+
+/**
+ * An SMTP server that keeps what it is sent. Set `down` to make it say
+ * "try later", or `hangs` to make it say nothing.
+ */
 export async function startMailStandIn() {
-  const standIn = {messages: [], down: false};
+  const standIn = {messages: [], down: false, hangs: false};
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 50,
-    onMailFrom: (address, session, done) =>
-      done(
-        standIn.down &&
-          Object.assign(new Error('Try later'), {responseCode: 451}),
-      ),
+    onMailFrom(address, session, done) {
+      whenAwake(standIn).then(() => done(standIn.down && tryLater));
+    },
     async onData(stream, session, done) {
       const {subject, text, html, attachments} = await simpleParser(stream);
       const to = session.envelope.rcptTo[0].address;

@@ -7,11 +7,7 @@ const BATCH_SIZE = 25;
 // Jobs are fetched and settled in batches, which saves two queries on each.
 const worker = {
   concurrentJobs: CONCURRENCY,
-  localQueue: {
-    size: BATCH_SIZE,
-    ttl: 10_000,
-    refetchDelay: {durationMs: 40, threshold: BATCH_SIZE},
-  },
+  localQueue: {size: BATCH_SIZE, ttl: 10_000},
   completeJobBatchDelay: 10,
   failJobBatchDelay: 0,
 };

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import Mustache from 'mustache';
 import nodemailer from 'nodemailer';
+import parseAddresses from 'nodemailer/lib/addressparser';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
@@ -18,9 +19,11 @@ export function createMailer({SMTP_URL, MAIL_FROM}) {
   });
 
   return {
+    senderAddress: parseAddresses(MAIL_FROM)[0].address,
     /**
      * A letter is `{language, subject, heading, paragraphs}` with, at will, `code`,
-     * `facts: [{label, value}]`, `action: {label, url}`, `footnote` and `icalEvent`.
+     * `facts: [{label, value}]`, `headline` (a fact that stands out),
+     * `action: {label, url}`, `footnote` and `icalEvent`.
      * Call it from a job: it throws when another try could help.
      */
     async send(address, letter) {
@@ -32,6 +35,8 @@ export function createMailer({SMTP_URL, MAIL_FROM}) {
           html: Mustache.render(htmlLetter, letter),
           text: Mustache.render(textLetter, letter, {}, {escape: String}),
           icalEvent: letter.icalEvent,
+          // Keeps out-of-office replies away.
+          headers: {'Auto-Submitted': 'auto-generated'},
         });
       } catch ({code, command, responseCode}) {
         const addressIsRefused = command === 'RCPT TO' && responseCode >= 500;

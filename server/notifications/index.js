@@ -1,5 +1,33 @@
 import {ANNOUNCE_EVENT} from '../bookings/history.js';
+import {mailNotice, pushNotice} from './delivery.js';
+import {announceEvent} from './events.js';
+import {MAIL_NOTICE, pushTaskOf} from './fanOut.js';
+import {openPushServices} from './push/services.js';
+import {
+  remindOfTomorrow,
+  remindOfUnanswered,
+  remindOfUncompleted,
+} from './reminders.js';
+import notificationRoutes from './routes.js';
 
 export default async function notifications(app) {
-  app.jobs.define(ANNOUNCE_EVENT, async () => {});
+  const {jobs, sweeps} = app;
+  app.decorate('pushServices', openPushServices(app));
+  app.register(notificationRoutes);
+
+  jobs.define(ANNOUNCE_EVENT, event => announceEvent(app, event), {
+    lane: 'events',
+  });
+  jobs.define(MAIL_NOTICE, notice => mailNotice(app, notice));
+  for (const platform of Object.keys(app.pushServices)) {
+    jobs.define(
+      pushTaskOf(platform),
+      notice => pushNotice(app, platform, notice),
+      {lane: platform},
+    );
+  }
+
+  sweeps.add(() => remindOfTomorrow(app));
+  sweeps.add(() => remindOfUnanswered(app));
+  sweeps.add(() => remindOfUncompleted(app));
 }

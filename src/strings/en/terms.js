@@ -1,8 +1,8 @@
 // The words for the fixed lists in rules/bookings/vocabulary.js.
-import {REASONS} from '@ongi/rules/bookings/vocabulary';
+import {wording} from '@ongi/rules/bookings/wording';
 
 export default {
-  reasons: REASONS,
+  ...wording.en,
   guests_one: '{{count}} guest',
   guests_other: '{{count}} guests',
   preferenceGroups: {
@@ -28,11 +28,5 @@ export default {
     legsFeet: 'Legs and feet',
     face: 'Face',
     scalp: 'Scalp',
-  },
-  visitMessages: {
-    late10: '10 minutes late',
-    late20: '20 minutes late',
-    cannotFindEntrance: "I can't find the entrance",
-    arrived: 'I have arrived',
   },
 };
