@@ -4,7 +4,7 @@ import {shade, tone} from './colour.js';
 import {shadow} from './light.js';
 import {across, down, inside, oval, ring} from './svg.js';
 
-const SLICES = 110;
+const MIN_SLICES = 30;
 const TO_LIGHT = [-0.62, 0.58, 0.53];
 const TO_GLEAM = [-0.45, 0.3, 0.84];
 
@@ -52,7 +52,8 @@ const pointsOf = profile =>
 /** `profile` lists "radius,height" from the foot up. `tilt` is how far we look down. */
 export function lathe(profile, colour, {tilt = 0.24, gloss = 0.4} = {}) {
   const points = pointsOf(profile);
-  return times(SLICES, (index, progress) => {
+  const slices = MIN_SLICES + Math.round(points.at(-1)[1] / 2);
+  return times(slices, (index, progress) => {
     const [radius, height] = splinePoint(points, progress);
     const [nextRadius, nextHeight] = splinePoint(points, progress + 0.002);
     const slope = Math.atan2(radius - nextRadius, nextHeight - height);

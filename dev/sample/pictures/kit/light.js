@@ -1,6 +1,6 @@
 import {between, spread, times} from './chance.js';
 import {shade, sheer} from './colour.js';
-import {down, outward, oval, polygon, ring, soft} from './svg.js';
+import {down, hazy, outward, oval, polygon, ring, soft} from './svg.js';
 
 export const glow = (x, y, rx, ry, colour, strength = 0.7) =>
   oval(
@@ -28,12 +28,14 @@ export const vignette = (strength = 0.3) =>
     430,
     860,
     700,
-    outward(shade(0), shade(0), shade(strength / 5), shade(strength)),
+    outward(
+      ...[0, 0, 0.08, 0.7].map(share => sheer('#2a1408', strength * share)),
+    ),
   );
 
 /** Rays that start along `width` from a point and travel by `[dx, dy]`. */
 export const shafts = ([x, y], width, [dx, dy], strength = 0.35) =>
-  soft(
+  hazy(
     7,
     times(6, (index, share) => {
       const left = x + share * width;

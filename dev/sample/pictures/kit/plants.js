@@ -1,6 +1,7 @@
 import {between, oneOf, spread, times} from './chance.js';
-import {tone} from './colour.js';
+import {mix, tone} from './colour.js';
 import {
+  across,
   at,
   curve,
   disc,
@@ -41,10 +42,21 @@ export const blossom = (x, y, radius, colour, petals = 5) =>
       times(petals, index =>
         turned(
           (index * 360) / petals,
-          oval(5.4, 0, 4.8, 21 / petals, tone(colour, between(-0.06, 0.3))),
+          oval(
+            5.4,
+            0,
+            4.8,
+            21 / petals,
+            across(
+              mix(colour, '#a8443c', 0.4),
+              colour,
+              tone(colour, between(0.1, 0.4)),
+            ),
+          ),
         ),
       ),
-      disc(0, 0, 2.2, '#d99a32'),
+      disc(0, 0, 1.6, '#d99a32'),
+      times(8, index => turned(index * 45, disc(2.8, 0, 0.5, '#f8d878'))),
     ),
   );
 
@@ -107,7 +119,7 @@ export const floweringBranch = (from, degrees, length, colours, size = 13) => {
       size * between(0.6, 1.15),
       oneOf(colours),
     ),
-    disc(x + spread(16), y + spread(16), size / 4, colours[0]),
+    disc(x + spread(size), y + spread(size), size / 5, colours[0]),
   ];
   return stem(from, degrees, length, {
     ...wood,

@@ -16,6 +16,7 @@ import {
   path,
   rect,
   rounded,
+  turned,
 } from './svg.js';
 
 export const cup = (colour, liquid) =>
@@ -252,7 +253,7 @@ export const lounger = colour => {
     at(-14, 62, 1, curve(seat, '#9a6a40', 52)),
     at(50, -56, 1, curve(seat, tone(colour, 0.4), 110)),
     curve(seat, down(tone(colour, 0.1), tone(colour, -0.16)), 104),
-    at(-590, -720, 1.4, rolledTowel('#f6efe2').slice(1)),
+    at(-630, -690, 1, turned(54, cushion(150, 120, '#c9764c'))),
   ];
 };
 

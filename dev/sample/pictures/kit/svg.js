@@ -79,15 +79,22 @@ export const stretched = (x, y, ...drawing) =>
 export const inside = (shape, ...drawing) =>
   tag('g', {'clip-path': define('clipPath', {}, shape)}, drawing);
 
-export function soft(stdDeviation, ...drawing) {
-  const region = {x: -0.25, y: -0.25, width: 1.5, height: 1.5};
-  const filter = define(
-    'filter',
-    {...region, 'color-interpolation-filters': 'sRGB'},
-    tag('feGaussianBlur', {stdDeviation}),
-  );
-  return tag('g', {filter}, drawing);
-}
+const blurring =
+  margin =>
+  (stdDeviation, ...drawing) => {
+    const size = 1 + 2 * margin;
+    const region = {x: -margin, y: -margin, width: size, height: size};
+    const filter = define(
+      'filter',
+      {...region, 'color-interpolation-filters': 'sRGB'},
+      tag('feGaussianBlur', {stdDeviation}),
+    );
+    return tag('g', {filter}, drawing);
+  };
+
+export const soft = blurring(0.25);
+/** For large things, where a wide margin would be most of the drawing time. */
+export const hazy = blurring(0.03);
 
 export function svgOf(scene) {
   definitions.clear();

@@ -168,6 +168,6 @@ export const apothecary = () => [
   path('M600,804L842,768L950,838L680,884Z', across('#fbf0d6', '#dcc8a0')),
   at(690, 826, 1, turned(-6, ginseng())),
   sprig([520, 850], 186, 230, '#5c7c44', {bend: -14}),
-  shafts([40, 0], 300, [400, 760], 0.2),
+  shafts([40, 0], 300, [300, 560], 0.2),
   vignette(0.45),
 ];

@@ -8,6 +8,7 @@ import {
   cushion,
   disc,
   down,
+  foldedTowels,
   glow,
   inside,
   lantern,
@@ -98,15 +99,7 @@ export const brickLoft = () => [
     ),
   ),
   view.stand(0.62, 0.04, 2.85, at(0, 0, 1.2, rolledTowel('#f7f0e2'))),
-  view.stand(
-    -0.62,
-    0.04,
-    2.9,
-    [0, 150].map(x => [
-      shadow(x + 16, 0, 90, 24),
-      disc(x, -56, 60, rounded('#f4d09c', '#c48c50', '#6a4428')),
-    ]),
-  ),
+  view.stand(-0.55, 0.04, 2.9, foldedTowels(['#f7f0e2', '#e0a850'])),
   view.stand(
     -1.75,
     0,

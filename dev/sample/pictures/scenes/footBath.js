@@ -9,22 +9,22 @@ import {
   down,
   faint,
   glow,
+  hazy,
   inside,
   leaf,
   oneOf,
   oval,
   path,
   ripples,
+  rolledTowel,
   shade,
   shadow,
-  soft,
   spread,
   sprig,
   steam,
   stretched,
   times,
   tone,
-  towelRolls,
   turned,
   vessel,
   vignette,
@@ -84,12 +84,12 @@ const floating = () => [
 ];
 
 export const footBath = () => [
-  boards(view.level([-1.1, 1.1], 0, [0.74, 1.52]), 15, '#b98a5c'),
-  wash(down(shade(0.35), shade(0), shade(0.05))),
+  boards(view.level([-1.1, 1.1], 0, [0.74, 1.52]), 15, '#d2a672'),
+  wash(down(shade(0.22), shade(0), shade(0))),
   glow(420, 380, 700, 520, '#ffedbc', 0.6),
   faint(
-    0.3,
-    soft(
+    0.2,
+    hazy(
       7,
       [5, 35, 62].map(degrees =>
         sprig([-40, 300 + degrees * 5], degrees - 40, 620, '#241a20', {
@@ -99,11 +99,12 @@ export const footBath = () => [
       sprig([1240, 560], 150, 480, '#241a20'),
     ),
   ),
-  at(900, 250, 1.35, towelRolls('#f7f0e2', '#6ea398')),
+  at(850, 236, 1.2, rolledTowel('#f7f0e2')),
+  at(985, 300, 1.2, rolledTowel('#6ea398')),
   at(
-    270,
-    230,
-    1.1,
+    400,
+    210,
+    0.95,
     vessel('50,0 86,30 100,70', '#ece2d0', {tilt: 0.55, liquid: '#f3c4bc'}),
     times(170, () =>
       disc(
@@ -123,6 +124,7 @@ export const footBath = () => [
       gloss: 0.8,
       liquid: '#6dbcae',
     }),
+    glow(-150, 70, 110, 50, '#fff4c8', 0.7),
     inside(
       oval(0, -150, 314, 190, '#000'),
       at(0, -118, 1, stretched(1.08, 0.68, floating())),
@@ -143,7 +145,7 @@ export const footBath = () => [
     body: 26,
     strength: 0.36,
   }),
-  soft(
+  hazy(
     3,
     sprig([-30, -20], 30, 330, '#39603c', {size: 120}),
     sprig([-40, 120], 20, 220, '#4c7846', {size: 100, nodes: 6}),

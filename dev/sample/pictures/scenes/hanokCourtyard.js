@@ -14,6 +14,7 @@ import {
   glow,
   grass,
   lantern,
+  lathe,
   line,
   mix,
   oval,
@@ -24,6 +25,7 @@ import {
   rounded,
   shade,
   shadow,
+  shafts,
   sheer,
   sheet,
   soft,
@@ -61,7 +63,11 @@ function roof() {
     times(37, (index, share) => {
       const [x, y] = eave(0.03 + share * 0.94);
       return [
-        curve(`M${x},${y + 17}L${280 + share * 640},404`, TIMBER, 9),
+        curve(
+          `M${x},${y + 17}L${280 + share * 640},404`,
+          tone(TIMBER, index % 2 ? 0.08 : -0.22),
+          7,
+        ),
         disc(x, y + 17, 5, '#e6b980'),
       ];
     }),
@@ -118,7 +124,7 @@ export const hanokCourtyard = () => [
     {gap: [0.015, 0.05]},
   ),
   view.block([-3.2, 3.2], [0.44, 0.56], [8.4, 9.2], '#96592e'),
-  [6.8, 5.9, 5.15, 4.5, 3.95].map((z, index) =>
+  [7.1, 6.1, 5.2, 4.4, 3.65].map((z, index) =>
     view.stand(
       Math.sin(index * 1.3) * 0.16,
       0,
@@ -134,14 +140,27 @@ export const hanokCourtyard = () => [
   view.stand(2.25, 0, 5, at(0, 0, 0.75, crock())),
   shadow(300, 800, 230, 30, 0.35),
   at(200, 790, 1, bush(230, '#4e7350', {stems: 15, fan: 100, size: 44})),
+  [
+    [178, 812, 1],
+    [104, 826, 0.6],
+  ].map(([x, y, scale]) =>
+    at(
+      x,
+      y,
+      scale,
+      shadow(14, 2, 90, 18),
+      lathe('52,0 62,18 44,44 2,54', '#948c82', {tilt: 0.16, gloss: 0}),
+    ),
+  ),
   view.stand(
     -1.4,
     0,
     4.5,
     vessel('220,0 330,110 340,240', '#948c82', {gloss: 0, liquid: '#8fc0c0'}),
   ),
-  grass(1090, 880, 150, '#7c8248'),
+  grass(1130, 910, 150, '#7c8248'),
   floweringBranch([1220, 60], 166, 520, ['#e9879a', '#fbd3d6', '#fff0ea']),
   floweringBranch([-20, 110], -12, 330, ['#e9879a', '#fbd3d6', '#fff0ea']),
+  shafts([-60, 200], 240, [560, 620], 0.2),
   vignette(),
 ];

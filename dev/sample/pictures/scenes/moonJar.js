@@ -9,6 +9,7 @@ import {
   cup,
   floweringBranch,
   glow,
+  hazy,
   oneOf,
   oval,
   quad,
@@ -29,12 +30,12 @@ const PLUM = ['#d9485f', '#f7b4bc', '#fff0ec'];
 export const moonJar = () => [
   wash(across('#456a94', '#34547e', '#1f3558')),
   speckles(sheet(0, 0, 1200, 720), 3000),
-  soft(
+  hazy(
     5,
     cells(
       quad([170, 20], [690, 130], [690, 690], [170, 580]),
       [4, 5],
-      () => '#ffe9c452',
+      () => '#ffdfa878',
       {gap: [0.035, 0.03]},
     ),
   ),
@@ -49,13 +50,17 @@ export const moonJar = () => [
     600,
     770,
     1,
-    vessel('82,0 96,22 170,100 196,195 168,292 96,356 88,382', '#f7f3e8', {
-      tilt: 0.13,
-      gloss: 0.7,
-    }),
+    vessel(
+      '82,0 94,22 158,74 192,148 195,228 164,302 98,356 88,382',
+      '#f7f3e8',
+      {
+        tilt: 0.13,
+        gloss: 0.7,
+      },
+    ),
     speckles(sheet(-130, -300, 260, 240), 160),
   ),
-  floweringBranch([590, 394], -128, 370, PLUM, 16),
+  floweringBranch([590, 394], -140, 330, PLUM, 16),
   floweringBranch([612, 394], -58, 420, PLUM, 16),
   at(300, 790, 1.35, cup('#93bfa9', '#d9a836')),
   steam(300, 722, {width: 24, height: 190, wisps: 2, body: 10}),

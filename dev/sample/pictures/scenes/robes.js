@@ -11,7 +11,7 @@ import {
   disc,
   down,
   foldedTowels,
-  inside,
+  hazy,
   pail,
   path,
   pottedPlant,
@@ -23,52 +23,69 @@ import {
   sheet,
   soft,
   speckles,
+  stretched,
   times,
   tone,
   vignette,
   wash,
 } from '../kit/index.js';
 
-const ROBE =
-  'M-28,40L-104,68Q-140,170 -156,290L-104,304L-86,210L-104,500Q0,520 104,500L86,210L104,304L156,290Q140,170 104,68L28,40Z';
+const BODY =
+  'M-26,34Q-84,52 -96,96Q-90,190 -72,256Q-104,380 -108,496Q-60,516 -10,504T108,498Q104,380 72,256Q90,190 96,96Q84,52 26,34Z';
+const SLEEVE =
+  'M70,54Q112,70 122,150Q136,240 128,322Q104,334 76,324Q84,220 70,140Z';
+const LAPEL = 'M24,30Q66,50 54,110Q34,190 -34,250H-52Q14,150 20,90Z';
 
-const robe = (x, cloth, trim) =>
-  at(
+function robe(x, cloth) {
+  const towelling = across(tone(cloth, 0.4), cloth, tone(cloth, -0.2));
+  const raised = shape => [
+    at(3, 4, 1, path(shape, shade(0.14))),
+    path(shape, towelling),
+  ];
+  const bothSides = drawing => [stretched(-1, 1, drawing), drawing];
+  return at(
     x,
     130,
     1,
-    soft(10, at(26, 16, 1, path(ROBE, shade(0.36)))),
+    soft(10, at(34, 16, 1, path(BODY, shade(0.34)), path(SLEEVE, shade(0.2)))),
+    curve('M0,0L-7,40h14Z', tone(cloth, -0.1), 4),
     disc(0, 0, 11, rounded('#e9c088', '#6a4428')),
-    curve('M0,0V44', '#a87c36', 4),
-    path(ROBE, across(tone(cloth, 0.35), cloth, tone(cloth, -0.2))),
-    inside(
-      path(ROBE, '#000'),
-      times(9, (index, s) =>
+    path(BODY, towelling),
+    soft(
+      4,
+      times(5, (index, s) =>
         path(
-          `M${s * 130 - 65},270Q${s * 150 - 80},400 ${s * 190 - 106},520h${between(10, 22)}Z`,
-          shade(between(0.05, 0.13)),
+          `M${s * 100 - 50},270Q${s * 140 - 76},400 ${s * 160 - 92},496h${between(14, 24)}Z`,
+          shade(0.13),
         ),
       ),
-      speckles(sheet(-150, 40, 300, 480), 900),
     ),
-    curve('M-86,210L-82,130M86,210L82,130M30,270L38,506', shade(0.18), 3),
-    path('M-28,40H28L0,112Z', tone(cloth, -0.35)),
-    curve('M-28,46Q-18,90 4,124', tone(trim, -0.15), 17),
-    curve('M28,46Q10,140 -52,244', trim, 18),
-    rect(-90, 244, 180, 22, down(tone(trim, 0.15), tone(trim, -0.2)), 5),
-    curve(
-      'M-30,256q-56,-34 -50,4q20,14 50,-4q-14,70 -8,130M-30,256q22,50 22,104',
-      tone(trim, 0.08),
-      12,
+    curve('M-30,270Q-44,390 -38,506', shade(0.16), 3),
+    raised('M14,330h54l3,54q-28,14 -55,0Z'),
+    bothSides([
+      raised(SLEEVE),
+      raised('M76,292q28,8 56,-2l-1,34q-28,14 -57,2Z'),
+    ]),
+    path(
+      'M-26,32Q0,24 26,32L0,160Z',
+      down(cloth, tone(cloth, -0.4), tone(cloth, -0.45)),
     ),
+    bothSides(raised(LAPEL)),
+    raised('M-76,242q76,12 152,0v22q-76,12 -152,0Z'),
+    raised(
+      'M-8,258q-26,70 -20,140l20,3q-6,-70 12,-140q8,60 4,104l20,-1q2,-60 -14,-106Z',
+    ),
+    rect(-14, 244, 32, 30, rounded(tone(cloth, 0.4), tone(cloth, -0.22)), 11),
+    speckles(sheet(-72, 70, 144, 420), 500),
   );
+}
 
 export const robes = () => {
   const view = camera({eye: 1.1, horizon: 480});
   return [
     boards(sheet(0, 0, 1200, 810), 22, '#cfa06a'),
     wash(across(shade(0.05), shade(0.05), shade(0.4))),
-    soft(
+    hazy(
       6,
       cells(
         quad([130, 20], [720, 150], [720, 720], [130, 590]),
@@ -79,8 +96,8 @@ export const robes = () => {
     ),
     rect(200, 122, 820, 30, shade(0.2), 6),
     rect(190, 114, 820, 28, down('#8a5a34', '#5c3a22'), 6),
-    robe(430, '#f6eedc', '#4c8c80'),
-    robe(770, '#86ab9c', '#f6eedc'),
+    robe(440, '#f6eedc'),
+    robe(760, '#86ab9c'),
     rect(0, 800, 1200, 100, down('#4c4440', '#7c7268')),
     shadow(640, 864, 520, 34, 0.6),
     [-0.98, 0.9].map(x =>
@@ -91,7 +108,7 @@ export const robes = () => {
     at(340, 740, 0.46, pail(0.2)),
     at(830, 742, 0.6, bottle(62, 110, '#b8681e')),
     at(890, 744, 0.6, candle(64)),
-    at(90, 890, 0.4, pottedPlant(1200, '#3f6f4c', '#e4d8c4', {plump: 13})),
+    at(90, 890, 0.4, pottedPlant(950, '#3f6f4c', '#e4d8c4', {plump: 13})),
     vignette(0.36),
   ];
 };

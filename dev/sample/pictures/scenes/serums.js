@@ -8,6 +8,7 @@ import {
   curve,
   down,
   faint,
+  hazy,
   inside,
   lathe,
   leaf,
@@ -81,7 +82,7 @@ export const serums = () => [
   speckles(sheet(0, 0, 1200, 680), 2600),
   faint(
     0.2,
-    soft(
+    hazy(
       6,
       [8, 32, 58].map(degrees =>
         sprig([-40, -20], degrees, 720, '#243c30', {

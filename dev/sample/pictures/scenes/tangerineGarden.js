@@ -19,6 +19,7 @@ import {
   rounded,
   shade,
   shadow,
+  shafts,
   sheet,
   soft,
   spread,
@@ -115,11 +116,11 @@ export const tangerineGarden = () => [
   rect(0, 0, 1200, 560, down('#86c4dc', '#d4ebe4', '#fdf0c8')),
   glow(260, 200, 420, 320, '#fffbe0', 0.9),
   path(
-    'M0,430C250,400 430,310 540,240l34,8l36,-4l34,-12C760,310 960,400 1200,424V560H0Z',
+    'M0,400C200,380 360,318 490,296Q540,288 556,262l26,-6l30,8l28,-4Q664,286 720,298C860,326 1000,378 1200,394V560H0Z',
     down('#6f9cac', '#a9c9b8', '#e4ecc4'),
   ),
   path(
-    'M644,232C760,310 960,400 1200,424V500H800Q690,380 660,310l-26,-20Z',
+    'M640,260Q664,286 720,298C860,326 1000,378 1200,394V500H800Q690,380 660,320l-32,-24Z',
     down('#3f6c8850', '#3f6c8800'),
   ),
   soft(
@@ -127,7 +128,7 @@ export const tangerineGarden = () => [
     times(7, () =>
       oval(
         between(300, 900),
-        between(330, 370),
+        between(356, 384),
         between(70, 140),
         11,
         '#ffffff90',
@@ -172,6 +173,8 @@ export const tangerineGarden = () => [
       tangerine(x, -150 - Math.floor(index / 2.5) * 38, 42),
     ),
   ),
+  shafts([60, 60], 300, [380, 740], 0.24),
+  [20, 130, 1170].map(x => grass(x, 915, 130, '#4c7440')),
   bough([-30, 30], 2, 480, 26),
   bough([1230, 10], 176, 470, -30),
   vignette(0.22),

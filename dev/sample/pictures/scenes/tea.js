@@ -9,6 +9,7 @@ import {
   down,
   faint,
   glow,
+  hazy,
   lathe,
   oval,
   rect,
@@ -16,7 +17,6 @@ import {
   shade,
   shadow,
   shafts,
-  soft,
   spread,
   sprig,
   steam,
@@ -36,7 +36,7 @@ export const tea = () => [
   glow(330, 170, 560, 420, '#fffdf0', 0.95),
   faint(
     0.24,
-    soft(
+    hazy(
       5,
       [20, 48, 75].map(degrees =>
         sprig([560 + degrees * 3, -40], degrees + 50, 480, '#4f5a34', {

@@ -15,9 +15,9 @@ import {
   patch,
   rect,
   ridge,
-  shade,
   shadow,
   shafts,
+  sheet,
   sideTable,
   soft,
   spread,
@@ -46,6 +46,12 @@ const garden = () => [
   wash(down('#fdf0cc', '#f6dca4', '#c9c888')),
   ridge(370, 90, '#b9c0a4', '#f6e8bc'),
   rect(380, 440, 440, 220, '#e4cca4'),
+  cells(
+    sheet(370, 450, 440, 200),
+    [11, 8],
+    () => tone('#c4ac8c', spread(0.14)),
+    {stagger: 0.5, gap: [0.05, 0.1]},
+  ),
   times(32, index =>
     rect(380 + index * 14, 424, 13, 22, across('#8c949c', '#4a545c'), 5),
   ),
@@ -79,7 +85,7 @@ export const treatmentRoom = () => [
   ),
   [-2.3, 2.3].map(x => [
     [3.1, 3.8].map(z => paperDoor(view.side(x, [0, 2.5], [z, z + 0.7]))),
-    patch(view.side(x, [0, 3.4], [3, 4.5]), shade(0.3)),
+    patch(view.side(x, [0, 2.5], [3, 4.5]), '#5c280c48'),
   ]),
   times(15, (index, s) =>
     line(

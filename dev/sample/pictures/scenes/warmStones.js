@@ -12,12 +12,12 @@ import {
   down,
   faint,
   glow,
+  hazy,
   lathe,
   rect,
   shade,
   shadow,
   sheet,
-  soft,
   speckles,
   spread,
   sprig,
@@ -66,7 +66,7 @@ export const warmStones = () => [
   speckles(sheet(0, 0, 1200, 600), 2600),
   faint(
     0.2,
-    soft(
+    hazy(
       6,
       [110, 140, 165].map(degrees =>
         sprig([1130, -30], degrees, 600, '#3a1410', {
