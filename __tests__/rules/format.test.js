@@ -28,10 +28,10 @@ test('a slot after midnight names the night that it belongs to', () => {
   );
   assert.equal(
     formatOptions([
-      {date: '2027-03-13', slots: ['04:30', '05:00']},
+      {date: '2027-03-13', slots: ['01:00', '04:30', '05:00']},
       {date: '2027-03-14', slots: ['22:00']},
     ]),
-    'Sat 13 Mar, 04:30 (Friday night) · 05:00\nSun 14 Mar, 22:00',
+    'Sat 13 Mar, 01:00 · 04:30 (Friday night) · 05:00\nSun 14 Mar, 22:00',
   );
 });
 

@@ -1,7 +1,11 @@
-import {formatDate, formatTime} from '../format.js';
+import {formatDate, formatTime, isAfterMidnight} from '../format.js';
 
 function formatOption({date, slots}) {
-  const times = slots.map(slot => formatTime({date, slot}));
+  // The night is named once, after the last of its slots.
+  const lastOfNight = slots.filter(isAfterMidnight).pop();
+  const times = slots.map(slot =>
+    slot === lastOfNight ? formatTime({date, slot}) : slot,
+  );
   return `${formatDate(date)}, ${times.join(' · ')}`;
 }
 

@@ -1,16 +1,18 @@
 import {bookingAt} from '@ongi/rules/bookings/states';
-import {STATUSES} from '@ongi/rules/bookings/vocabulary';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
 import {useServerNow} from './clock.js';
 import {keptForUser, pagedEndpoint, serverData} from './serverData.js';
 import {useUser} from './session.js';
+import {useAllPages} from './useAllPages.js';
+
+const BOOKINGS_PER_PAGE = 50;
 
 const bookingData = serverData.injectEndpoints({
   endpoints: build => ({
     myBookings: pagedEndpoint(build, {
-      fetchPage: (api, query) => api.bookings.list({...query, history: true}),
+      fetchPage: (api, {cursor}) =>
+        api.bookings.list({cursor, limit: BOOKINGS_PER_PAGE, history: true}),
       providesTags: ['Booking'],
       ...keptForUser,
     }),
@@ -66,30 +68,22 @@ const {myBooking, unseenBookings} = bookingData.endpoints;
 
 export const itemsOf = data => data?.pages.flatMap(page => page.items) ?? [];
 
-const listSelectors = [undefined, ...STATUSES].map(status =>
-  myBookings.select({status}),
-);
-
-const bookingIn = (list, id) =>
-  itemsOf(list.data).find(booking => booking.id === id);
-
-const selectNewestListWith = id => state =>
-  listSelectors
-    .map(select => select(state))
-    .filter(list => bookingIn(list, id))
-    .sort((a, b) => b.fulfilledTimeStamp - a.fulfilledTimeStamp)[0];
-
 /**
- * One booking as it reads now. The copy in a list stands in when that is newer,
+ * One booking as it reads now. The copy in the list stands in when that is newer,
  * so a booking opens at once, and offline even if it was never opened before.
  */
 export function useBookingQuery(id) {
   const now = useServerNow();
   const query = myBooking.useQuery(id ?? skipToken);
-  const list = useSelector(selectNewestListWith(id));
+  const list = myBookings.useInfiniteQueryState();
+  const listed = itemsOf(list.currentData).find(each => each.id === id);
+  const fetched = query.currentData;
   const isListNewer =
-    list?.fulfilledTimeStamp > (query.fulfilledTimeStamp ?? 0);
-  const known = isListNewer ? bookingIn(list, id) : query.currentData;
+    listed &&
+    (!fetched ||
+      (list.fulfilledTimeStamp > query.fulfilledTimeStamp &&
+        listed.updatedAt >= fetched.updatedAt));
+  const known = isListNewer ? listed : fetched;
   const booking = known && bookingAt(known, now);
   const {fulfilledTimeStamp} = isListNewer ? list : query;
   return {...query, data: booking, currentData: booking, fulfilledTimeStamp};
@@ -105,17 +99,10 @@ export function useBookingPlaceQuery(id, {skip = false} = {}) {
   return programId ? placeQuery : bookingQuery;
 }
 
-/**
- * The bookings with a status, or all of them. The server is asked to filter only
- * when the whole list is not here, so that filtering also works offline.
- */
+/** The bookings with a status, or all of them. Filtering here also works offline. */
 export function useBookingListQuery(status) {
   const now = useServerNow();
-  const all = myBookings.useInfiniteQuery({});
-  const filtered = myBookings.useInfiniteQuery(
-    status && all.hasNextPage ? {status} : skipToken,
-  );
-  const query = filtered.currentData ? filtered : all;
+  const query = myBookings.useInfiniteQuery();
   const known = query.currentData;
   const currentData = useMemo(
     () =>
@@ -134,15 +121,15 @@ export function useBookingListQuery(status) {
 /** The listed bookings as they read now, without asking the server again. */
 export function useKnownBookings() {
   const now = useServerNow();
-  const {currentData} = myBookings.useInfiniteQueryState({});
+  const {currentData} = myBookings.useInfiniteQueryState();
   return itemsOf(currentData).map(booking => bookingAt(booking, now));
 }
 
 /** How many bookings have changed since they were last opened. */
 export function useUnseenCount() {
   const skip = !useUser();
-  // The tab is always mounted, so this keeps the list saved for offline use
+  // The tab is always mounted, so every booking is saved for offline use
   // whether or not My Bookings is ever opened.
-  myBookings.useInfiniteQuerySubscription({}, {skip});
+  useAllPages(myBookings.useInfiniteQuery(undefined, {skip}));
   return unseenBookings.useQuery(undefined, {skip}).currentData?.count ?? 0;
 }

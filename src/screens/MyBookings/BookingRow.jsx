@@ -55,7 +55,7 @@ export const BookingRow = memo(function ListedBooking({booking}) {
 
 const styles = StyleSheet.create({
   row: {alignItems: 'flex-start', paddingVertical: space.gutter},
-  photo: {width: 96, height: 96},
+  photo: {width: 80, height: 80},
   tags: {marginTop: space.xs},
   dot: {
     width: space.sm,

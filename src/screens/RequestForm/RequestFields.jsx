@@ -20,6 +20,9 @@ import {useHint} from './useHint.js';
 import {useRequestForm} from './useRequestForm.js';
 import {useReveal} from './useReveal.js';
 
+// With its summary, the bar above the keyboard is taller than other screens'.
+const SEND_BAR_CLEARANCE = 168;
+
 export function RequestFields({place, programId, original, onOutdated}) {
   const {t} = useTranslation();
   const now = useServerNow();
@@ -47,7 +50,7 @@ export function RequestFields({place, programId, original, onOutdated}) {
   }
   return (
     <>
-      <ScrollBody {...scrollProps}>
+      <ScrollBody {...scrollProps} bottomOffset={SEND_BAR_CLEARANCE}>
         <Band>
           <Stack padded>
             <ProgramPreview

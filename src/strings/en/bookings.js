@@ -54,7 +54,7 @@ export default {
     paymentTotal: 'You pay {{price}} for {{guests}} at the place.',
     pickDate: 'Pick a date',
     pickTime: 'Pick a time for {{date}}',
-    giveConsent: 'Tick the box to share your details',
+    giveConsent: 'Tick the box under the note',
     send: 'Send request',
     sent: 'Request sent',
     blocked: {
