@@ -17,10 +17,10 @@
         height: 100%;
         margin: 0;
         overflow: hidden;
+        word-break: keep-all;
       }
       #root {
         display: flex;
-        word-break: keep-all;
       }
     </style>
   </head>
