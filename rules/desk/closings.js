@@ -38,15 +38,17 @@ export function affectedByClosing({place, date, now}, bookings) {
   const others = place.closedDates.filter(closed => closed !== date);
   const whileOpen = {...place, closedDates: others};
   const onceClosed = {...place, closedDates: [...others, date]};
-  const neighbours = [addDays(date, -1), addDays(date, 1)];
+  const reach = [addDays(date, -1), date, addDays(date, 1)];
+  const isInReach = day => reach.includes(day.date);
 
   const isLost = (time, durationMin) =>
     time.date === date ||
-    (neighbours.includes(time.date) &&
-      isWithinHours(whileOpen, time, durationMin) &&
+    (isWithinHours(whileOpen, time, durationMin) &&
       !isWithinHours(onceClosed, time, durationMin));
 
-  return bookings.filter(booking =>
-    timesAhead(booking, now).some(time => isLost(time, durationOf(booking))),
+  return bookings.filter(
+    booking =>
+      booking.options.some(isInReach) &&
+      timesAhead(booking, now).some(time => isLost(time, durationOf(booking))),
   );
 }

@@ -38,21 +38,32 @@ const placesAnsweredBy = user =>
 
 export async function listInbox(app, user, {group, cursor, limit}) {
   const {parts, direction, beyond} = groupsAt(app.clock.now())[group];
-  const onePage = sql`order by sort_at ${direction}, seq ${direction} limit ${limit + 1}`;
-  const pages = parts.map(
-    ({holds, sortAt}) => sql`(
-      select b.*, ${sortAt} as sort_at from bookings b
-      where b.place_id = p.id and ${holds}
-        ${when(cursor, sql`and (${sortAt}, b.seq) ${beyond} (${cursor?.[0]}, ${cursor?.[1]})`)}
-      ${onePage})`,
-  );
+  const first = count =>
+    sql`order by sort_at ${direction}, seq ${direction} limit ${count}`;
+
+  function pageAmong(places, perPlace, columns) {
+    const heads = parts.map(
+      ({holds, sortAt}) => sql`(
+        select ${columns}, ${sortAt} as sort_at from bookings b
+        where b.place_id = p.id and ${holds}
+          ${when(cursor, sql`and (${sortAt}, b.seq) ${beyond} (${cursor?.[0]}, ${cursor?.[1]})`)}
+        ${first(perPlace)})`,
+    );
+    return sql`(
+      select head.* from ${places} p, lateral (${join(heads, ' union all ')}) head
+      ${first(limit + 1)})`;
+  }
+
+  // A curator may have thousands of places, but only those whose own first
+  // booking would make the page can be on it.
+  const answered = placesAnsweredBy(user);
+  const places =
+    user.role === 'curator'
+      ? sql`(select distinct place_id as id from ${pageAmong(answered, raw('1'), sql`b.place_id, b.seq`)} leaders)`
+      : answered;
   const rows = await app.db.many(sql`
     ${selectDeskBookings}, b.sort_at
-    from (
-      select page.* from ${placesAnsweredBy(user)} p, lateral (${join(pages, ' union all ')}) page
-      ${onePage}
-    ) b
-    ${onePage}`);
+    from ${pageAmong(places, limit + 1, sql`b.*`)} b ${first(limit + 1)}`);
   const {items, nextCursor} = pageOf(rows, limit, row => [row.sortAt, row.seq]);
   return presentPage(app, {
     items: items.map(({sortAt, ...booking}) => booking),

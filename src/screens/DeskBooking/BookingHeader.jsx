@@ -1,3 +1,4 @@
+import {COUNTRIES, entryOf} from '@ongi/rules/accounts/world';
 import {timeAt} from '@ongi/rules/bookings/slots';
 import {formatPrice} from '@ongi/rules/format';
 import {StyleSheet} from 'react-native';
@@ -9,6 +10,10 @@ import {Text} from '../../components/Text.jsx';
 import {useUser} from '../../store/session.js';
 import {palette, radius, space} from '../../theme.js';
 import {useDeskWords} from './useDeskWords.js';
+
+// The list has no Korean names, and a Korean desk knows the codes better than the English.
+const countryText = (code, language) =>
+  language === 'ko' ? code : entryOf(COUNTRIES, code)?.name;
 
 function VisitTime({booking}) {
   const {t, timeText} = useDeskWords();
@@ -30,6 +35,7 @@ export function BookingHeader({booking}) {
   const {t, language, guestName, partyText, placeName, programText} =
     useDeskWords();
   const isCurator = useUser()?.role === 'curator';
+  const country = countryText(booking.traveler?.country, language);
   const price = formatPrice(booking.priceKrw, language);
   return (
     <Band>
@@ -51,7 +57,9 @@ export function BookingHeader({booking}) {
         {booking.confirmedStart && <VisitTime booking={booking} />}
         <Stack gap="sm">
           <Fact icon="spa-outline">{programText(booking)}</Fact>
-          <Fact icon="account-multiple-outline">{partyText(booking)}</Fact>
+          <Fact icon="account-multiple-outline">
+            {[partyText(booking), country].filter(Boolean).join(' · ')}
+          </Fact>
           {price && (
             <Fact icon="cash">
               {booking.priceKrw > 0 ? t('desk.booking.price', {price}) : price}

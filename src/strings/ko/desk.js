@@ -82,7 +82,6 @@ export default {
   confirm: {
     at: '{{time}} 확정',
     pickTime: '시간을 선택해 주세요',
-    overlaps_one: '확정된 예약 {{count}}건과 겹칩니다',
     overlaps_other: '확정된 예약 {{count}}건과 겹칩니다',
   },
   complete: {action: '방문 완료 처리', notYet: '아직 방문 전입니다'},
@@ -146,12 +145,9 @@ export default {
     regular:
       '줄이 그어진 날짜는 지난 날짜이거나 정기 휴무일입니다. 정기 휴무일과 영업시간 변경은 마이페이지에서 Ongi에 문의해 주세요.',
     closed: '휴무',
-    remaining_one: '예약 {{count}}건',
     remaining_other: '예약 {{count}}건',
     checking: '예약을 먼저 확인해야 합니다',
     noneAffected: '영향을 받는 예약이 없습니다.',
-    affected_one:
-      '휴무와 겹치는 예약이 {{count}}건 있습니다. 자동으로 취소되지 않으니 직접 거절하거나 취소해 주세요.',
     affected_other:
       '휴무와 겹치는 예약이 {{count}}건 있습니다. 자동으로 취소되지 않으니 직접 거절하거나 취소해 주세요.',
     close: {
