@@ -2,12 +2,12 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {IconButton} from '../../components/IconButton.jsx';
+import {Button} from '../../components/Button.jsx';
 import {Screen} from '../../components/Screen.jsx';
 import {useIsWide} from '../../components/SplitView.jsx';
 import {TextTabs} from '../../components/TextTabs.jsx';
 import {useAdminSummaryQuery} from '../../store/admin.js';
-import {palette} from '../../theme.js';
+import {palette, space} from '../../theme.js';
 import {PaneGuardContext, useLeavePane} from './editing/paneGuard.js';
 import {SectionBody} from './SectionBody.jsx';
 import {sectionIcons} from './sectionIcons.js';
@@ -76,8 +76,9 @@ export default function Admin({navigation}) {
       wide
       title={t('common.tabs.Admin')}
       action={
-        <IconButton
-          icon="file-table-outline"
+        <Button
+          kind="link"
+          style={styles.import}
           label={t('admin.sheets')}
           onPress={() => navigation.navigate('SheetImport')}
         />
@@ -91,6 +92,7 @@ export default function Admin({navigation}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  import: {marginRight: space.md},
   besideRail: {
     flexDirection: 'row',
     borderTopWidth: 1,

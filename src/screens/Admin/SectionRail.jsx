@@ -24,11 +24,11 @@ export function SectionRail({tabs, current, onSelect}) {
               style={[styles.tab, isCurrent && styles.current]}>
               <View style={[styles.disc, isCurrent && styles.currentDisc]}>
                 <Icon name={sectionIcons[key]} size={24} color={color} />
-                <CountBadge count={count} style={styles.badge} />
               </View>
               <Text variant="caption" weight="medium" color={color} center>
                 {label}
               </Text>
+              <CountBadge count={count} style={styles.badge} />
             </Tappable>
           );
         })}
@@ -56,5 +56,10 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
   },
   currentDisc: {backgroundColor: palette.band},
-  badge: {position: 'absolute', top: 0, right: -space.xs},
+  badge: {
+    position: 'absolute',
+    top: space.md,
+    left: '50%',
+    marginLeft: space.sm,
+  },
 });

@@ -16,7 +16,7 @@ export function tidied(day) {
   return {...day, opens: opens ?? day.opens, closes: closes ?? day.closes};
 }
 
-export function DayHours({weekday, day, problem, onChange, onType, onCopy}) {
+export function DayHours({weekday, day, problem, onChange, onCopy}) {
   const {t} = useTranslation();
   const name = t(`common.weekdays.${weekday}`);
   const [opens, closes] = timesOfDay(day);
@@ -32,10 +32,7 @@ export function DayHours({weekday, day, problem, onChange, onType, onCopy}) {
       autoComplete="off"
       autoCorrect={false}
       selectTextOnFocus
-      onChangeText={text => {
-        onChange({...day, isOpen: true, [edge]: text});
-        onType();
-      }}
+      onChangeText={text => onChange({...day, isOpen: true, [edge]: text})}
       onBlur={() => onChange(tidied(day))}
       style={[styles.time, !day.isOpen && styles.closed]}
     />

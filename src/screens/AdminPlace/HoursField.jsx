@@ -1,6 +1,5 @@
 import {byWeekday} from '@ongi/rules/admin/forms';
 import {WEEKDAYS} from '@ongi/rules/time';
-import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {FieldFrame} from '../Admin/editing/ChipsField.jsx';
 import {DayHours, tidied} from './DayHours.jsx';
@@ -11,8 +10,7 @@ export function HoursField({form}) {
     name: 'hours',
   });
   const hours = field.value;
-  const [lastTyped, setLastTyped] = useState(WEEKDAYS[0]);
-  const source = [lastTyped, ...WEEKDAYS].find(day => hours[day].isOpen);
+  const source = WEEKDAYS.find(day => hours[day].isOpen);
   const copyToAll = () =>
     field.onChange(byWeekday(() => tidied(hours[source])));
   return (
@@ -24,7 +22,6 @@ export function HoursField({form}) {
           day={hours[weekday]}
           problem={fieldState.error?.[weekday]?.message}
           onChange={day => field.onChange({...hours, [weekday]: day})}
-          onType={() => setLastTyped(weekday)}
           onCopy={weekday === source && copyToAll}
         />
       ))}

@@ -23,6 +23,8 @@ export const tabs = {
   },
   photos: {Body: PhotosTab, fields: ['photos']},
   hours: {Body: HoursTab, fields: ['hours', 'closedWeeks', 'closedDates']},
+  programs: {Body: ProgramsTab, fields: []},
+  staff: {Body: StaffTab, fields: []},
   location: {
     Body: LocationTab,
     fields: [
@@ -35,8 +37,6 @@ export const tabs = {
     ],
   },
   policies: {Body: PoliciesTab, fields: ['refundPolicy']},
-  programs: {Body: ProgramsTab, fields: []},
-  staff: {Body: StaffTab, fields: []},
 };
 
 export const firstTabWithProblem = form =>

@@ -5,7 +5,7 @@ const empty = (title, message) => ({title, message});
 export default {
   fields,
   hints,
-  sheets: 'Import and export',
+  sheets: 'Import',
   show: 'Show',
   backToList: 'Back to the list',
   choosePlace: 'Choose a place',
@@ -244,8 +244,8 @@ export default {
     },
     pick: 'Pick a booking',
     noTraveler: 'Deleted account',
-    otherTimes_one: '{{count}} other time',
-    otherTimes_other: '{{count}} other times',
+    otherTimes_one: '+{{count}} time',
+    otherTimes_other: '+{{count}} times',
   },
   reviews: {title: 'Reviews'},
   feedback: {

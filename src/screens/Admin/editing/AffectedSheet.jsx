@@ -25,7 +25,7 @@ export function AffectedSheet({bookings: {total, items}, changes, onAnswer}) {
       onClose={() => onAnswer(false)}>
       <FullWidth>
         {items.map(booking => (
-          <BookingRow key={booking.id} item={booking} />
+          <BookingRow key={booking.id} item={booking} allTimes />
         ))}
       </FullWidth>
       {total > items.length && (

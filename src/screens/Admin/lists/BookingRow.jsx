@@ -4,27 +4,28 @@ import {useTranslation} from 'react-i18next';
 import {StatusTag, Tag} from '../../../components/Tag.jsx';
 import {RecordRow} from './RecordRow.jsx';
 
-export function BookingRow({item: booking, ...props}) {
+/** Of a request's times it shows the first, unless `allTimes` is set. */
+export function BookingRow({item: booking, allTimes, ...props}) {
   const {t} = useTranslation();
-  const [first, ...others] = booking.confirmedStart
+  const starts = booking.confirmedStart
     ? [booking.confirmedStart]
     : timesOf(booking.options).map(({start}) => start);
+  const shown = allTimes ? starts : starts.slice(0, 1);
+  const count = starts.length - shown.length;
   return (
     <RecordRow
       {...props}
       photo={booking.place.photo}
       title={booking.traveler?.displayName ?? t('admin.bookings.noTraveler')}
       lines={[
-        [booking.place.name, booking.programTitle],
-        [
-          formatInstant(first),
-          others.length &&
-            t('admin.bookings.otherTimes', {count: others.length}),
-        ],
+        [booking.place.name],
+        [booking.programTitle],
+        ...shown.map(start => [formatInstant(start)]),
       ]}
       tags={
         <>
           <StatusTag status={booking.status} />
+          {count > 0 && <Tag label={t('admin.bookings.otherTimes', {count})} />}
           <Tag label={booking.code} />
         </>
       }

@@ -21,6 +21,8 @@ function Bar({measure, place, places}) {
   return (
     <Inline>
       <Meter
+        role="img"
+        aria-label={t(`admin.overview.measures.${measure}`)}
         share={place[measure] / fullScaleOf(measure, places)}
         style={styles.meter}
       />
@@ -41,11 +43,6 @@ export function PlaceChart({overview: {places, placeCount}, sort, onSort}) {
   }
   const measures = isWide ? MEASURES : [sort];
   const nameOf = measure => t(`admin.overview.measures.${measure}`);
-  const readOut = place =>
-    measures.map(
-      measure =>
-        `${nameOf(measure)} ${describeMeasure(t, measure, place[measure])}`,
-    );
   return (
     <Section
       title={t('admin.overview.byPlace')}
@@ -70,7 +67,6 @@ export function PlaceChart({overview: {places, placeCount}, sort, onSort}) {
         {places.map(place => (
           <Row
             key={place.id}
-            aria-label={[place.name, ...readOut(place)].join(', ')}
             onPress={() => navigation.navigate('AdminPlace', {id: place.id})}
             style={isWide ? styles.columns : styles.lines}>
             <Text color="heading" numberOfLines={1} grow={isWide}>
