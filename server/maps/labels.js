@@ -1,7 +1,7 @@
 // Finds room for names. Each takes up a row of discs that no other may touch.
 import {MAP_HEIGHT, MAP_WIDTH} from './frame.js';
 import {latinNameOf} from './names.js';
-import {ROADS, textSizes} from './style.js';
+import {ROADS, STATIONS, textSizes} from './style.js';
 
 const MAX_STATIONS = 3;
 const LETTER_WIDTH = textSizes.name * 0.5;
@@ -35,7 +35,7 @@ const isOnMap = ([x, y]) =>
   x > MARGIN &&
   x < MAP_WIDTH - MARGIN &&
   y > MARGIN &&
-  y < MAP_HEIGHT - CREDIT_MARGIN;
+  y < MAP_HEIGHT - (x > CENTRE[0] ? CREDIT_MARGIN : MARGIN);
 
 function discsOf({name, point, angle}) {
   const width = name.length * LETTER_WIDTH;
@@ -79,7 +79,7 @@ export function placeLabels(find) {
     isOnMap(disc) && taken.every(other => distance(disc, other) > CLEARANCE);
 
   const stations = [];
-  const stops = find('poi', ['railway'])
+  const stops = find('poi', STATIONS)
     .map(({properties, lines}) => ({
       name: latinNameOf(properties),
       point: lines[0][0],

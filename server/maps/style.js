@@ -40,3 +40,6 @@ export const ROADS = [
   {classes: ['secondary'], width: 18, ...main},
   {classes: ['primary', 'trunk', 'motorway'], width: 22, ...through},
 ];
+
+/** The schema's class, and the one that some tile files have in its place. */
+export const STATIONS = ['railway', 'station'];

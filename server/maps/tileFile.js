@@ -21,7 +21,11 @@ async function readTileFile(file, path) {
     return {data: bytes.buffer};
   }
   const archive = new PMTiles({getBytes, getKey: () => path});
-  const {tileType, minZoom, maxZoom} = await archive.getHeader();
+  const {tileType, minZoom, maxZoom, tileDataOffset, tileDataLength} =
+    await archive.getHeader();
+  if ((await file.stat()).size < tileDataOffset + tileDataLength) {
+    throw new Error('it is cut off');
+  }
   if (tileType !== TileType.Mvt || minZoom > ZOOM || maxZoom < ZOOM) {
     throw new Error(`it has no vector tiles at zoom ${ZOOM}`);
   }
