@@ -44,7 +44,7 @@ function Panel({title, onClose, footer, list, children}) {
         <Button kind="link" label={t('common.close')} onPress={onClose} />
       </Inline>
       {list ?? (
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           <Stack padded>{children}</Stack>
         </ScrollView>
       )}

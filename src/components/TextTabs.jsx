@@ -1,12 +1,27 @@
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {palette, space} from '../theme.js';
 import {Tappable} from './Tappable.jsx';
 import {Text} from './Text.jsx';
 
+// How much of the tabs before the current one stays in view.
+const PEEK = 96;
+
 /** `tabs` are `{key, label, count}`. They share the width, and scroll when it runs out. */
 export function TextTabs({tabs, current, onSelect}) {
+  const scroller = useRef(null);
+  const [starts, setStarts] = useState({});
+  const currentStart = starts[current] ?? 0;
+  useEffect(() => {
+    scroller.current.scrollTo({
+      x: Math.max(0, currentStart - PEEK),
+      animated: false,
+    });
+  }, [currentStart]);
+
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.rule}
@@ -18,6 +33,9 @@ export function TextTabs({tabs, current, onSelect}) {
             role="tab"
             aria-selected={key === current}
             onPress={() => onSelect(key)}
+            onLayout={({nativeEvent: {layout}}) =>
+              setStarts(known => ({...known, [key]: layout.x}))
+            }
             style={[styles.tab, key === current && styles.current]}>
             <Text
               variant="large"
