@@ -7,10 +7,27 @@ const BATCH_SIZE = 25;
 // Jobs are fetched and settled in batches, which saves two queries on each.
 const worker = {
   concurrentJobs: CONCURRENCY,
-  localQueue: {size: BATCH_SIZE, ttl: 10_000},
+  localQueue: {
+    size: BATCH_SIZE,
+    ttl: 10_000,
+    refetchDelay: {durationMs: 25, threshold: BATCH_SIZE},
+  },
   completeJobBatchDelay: 10,
   failJobBatchDelay: 0,
 };
+
+/** News of a job during the pause between two fetches would wait for the next poll. */
+function fetchAfterPauses(pool, events) {
+  let hasNews = false;
+  events
+    .on('pool:listen:notification', () => (hasNews = true))
+    .on('localQueue:refetchDelay:expired', () => {
+      if (hasNews) {
+        hasNews = false;
+        setImmediate(() => pool.nudge(1));
+      }
+    });
+}
 
 function startPool({tasks, pgPool, logger}) {
   let hasFetched = false;
@@ -23,6 +40,7 @@ function startPool({tasks, pgPool, logger}) {
     tasks,
     pgPool,
   );
+  fetchAfterPauses(pool, events);
   // The pool has logged its failure by then.
   const ended = pool.promise.catch(() => {});
 

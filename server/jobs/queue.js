@@ -35,12 +35,13 @@ export const enqueue = (
 /**
  * Adds `{task, payload, priority}` jobs in one statement with `claim`, a write
  * that returns a row only the first time. A higher `priority` number waits longer.
+ * It does not wait for the disk: a crash undoes the claim too, which is then made again.
  */
 export const enqueueOnce = (db, claim, jobs) =>
   db.many(sql`
     with claimed as (${claim})
     select graphile_worker.add_job(task, payload, priority => priority, max_attempts => ${MAX_TRIES})
-    from claimed,
+    from claimed, set_config('synchronous_commit', 'off', true),
       json_to_recordset(${JSON.stringify(jobs)}::json) as job(task text, payload json, priority integer)`);
 
 const honouringPauses = perform => async (payload, helpers) => {

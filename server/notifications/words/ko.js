@@ -1,5 +1,5 @@
 // What a desk reads. Travelers always read English.
-const canceler = ({byCurator}) => (byCurator ? '온기 운영팀이' : '고객이');
+const canceler = ({byCurator}) => (byCurator ? 'Ongi 운영팀이' : '고객이');
 
 export const korean = {
   labels: {
@@ -10,7 +10,7 @@ export const korean = {
     program: '프로그램',
     guest: '고객',
     party: '인원',
-    code: '방문 코드',
+    code: '예약 코드',
     reason: '사유',
     message: '메시지',
   },
@@ -22,7 +22,7 @@ export const korean = {
   desk: {
     open: '예약함에서 열기',
     footnote: ({place}) =>
-      `온기에서 ${place} 예약을 담당하고 계셔서 보내 드리는 메일입니다. 고객의 메모와 요청 사항은 예약함에서만 볼 수 있습니다.`,
+      `Ongi에서 ${place} 예약을 담당하고 계셔서 보내 드리는 메일입니다. 고객의 메모와 요청 사항은 예약함에서만 볼 수 있습니다.`,
     requested: {
       title: '새 예약 요청',
       lead: () =>
