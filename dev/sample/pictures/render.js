@@ -2,10 +2,14 @@ import {renderAsync} from '@resvg/resvg-js';
 import sharp from 'sharp';
 import {svgOf} from './kit/index.js';
 
+export async function sceneSvg(name) {
+  const {[name]: scene} = await import(`./scenes/${name}.js`);
+  return svgOf(scene);
+}
+
 /** Draws the scene of that name in `scenes/`, as a JPEG. */
 export async function renderScene(name) {
-  const {[name]: scene} = await import(`./scenes/${name}.js`);
-  const {pixels, width, height} = await renderAsync(svgOf(scene), {
+  const {pixels, width, height} = await renderAsync(await sceneSvg(name), {
     font: {loadSystemFonts: false},
   });
   return sharp(pixels, {raw: {width, height, channels: 4}})

@@ -2,7 +2,7 @@
 import {reseed} from './chance.js';
 
 export const WIDTH = 1200;
-export const HEIGHT = 900;
+const HEIGHT = 900;
 
 const definitions = new Map();
 

@@ -125,6 +125,7 @@ export const bambooPath = () => [
       ),
     ),
   ),
+  glow(600, 520, 170, 130, '#fbfadc', 1),
   grove(10, 5, 26),
   times(44, (index, share) =>
     view.stand(
@@ -137,7 +138,7 @@ export const bambooPath = () => [
   canopy(18, '#5c9a54', 66),
   shafts([250, 0], 380, [260, 800], 0.42),
   view.stand(1.12, 0, 4.4, at(0, 0, 1.15, stoneLantern())),
-  culm(-1.45, 3.4),
+  culm(-1.32, 3.1),
   culm(-1.85, 3.1),
   culm(1.9, 3.2),
   canopy(9, '#2a623e', 96),

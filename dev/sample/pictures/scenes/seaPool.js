@@ -101,7 +101,7 @@ export const seaPool = () => [
       ),
     ),
   ),
-  ridge(392, 44, '#9db4c8', '#b8c8d0'),
+  ridge(374, 26, '#9db4c8', '#b8c8d0'),
   rect(0, 400, 1200, 200, down('#7fb6c8', '#2b80a6', '#17628c')),
   glints(sheet(0, 404, 1200, 156), 240, '#cfeaf0', 20),
   glow(600, 450, 130, 110, '#ffe9b8', 0.7),
