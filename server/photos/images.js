@@ -8,6 +8,11 @@ const FULL = {edge: 1600, quality: 78};
 const CARD = {edge: 528, quality: 72};
 const PLACEHOLDER_EDGE = 32;
 
+// Very wide images, and those with 16 bits or that must be decoded whole, take
+// far more memory than others: up to 1 GB for a file of 1 MB.
+const MAX_EDGE = 16_384;
+const MAX_HEAVY_PIXELS = 8_000_000;
+
 // Matched against the first bytes, so that no other decoder ever sees an upload.
 const READABLE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC = /^.{4}ftyp(hei|hev|mif1|msf1)/s;
@@ -18,7 +23,7 @@ export const unreadable = message =>
 const refuseAsCutOff = () => Promise.reject(unreadable(photoProblems.cutOff));
 
 /** Loaded on first use and kept lean, as libvips is the server's largest part. */
-export async function loadSharp() {
+async function loadSharp() {
   const {default: sharp} = await import('sharp');
   sharp.cache(false);
   sharp.concurrency(1);
@@ -37,12 +42,22 @@ function checkFormat(bytes) {
   }
 }
 
-/** Upright pixels at the full size. Nothing else of the file goes further. */
-async function decode(image) {
-  const {width, height} = await image.metadata().catch(refuseAsCutOff);
+function checkSize({width, height, format, depth, isProgressive}) {
   if (width * height > MAX_PHOTO_PIXELS) {
     throw unreadable(photoProblems.tooManyPixels(MAX_PHOTO_PIXELS));
   }
+  if (Math.max(width, height) > MAX_EDGE) {
+    throw unreadable(photoProblems.tooLong(MAX_EDGE));
+  }
+  const isHeavy = isProgressive || format === 'webp' || depth !== 'uchar';
+  if (isHeavy && width * height > MAX_HEAVY_PIXELS) {
+    throw unreadable(photoProblems.tooHeavy(MAX_HEAVY_PIXELS));
+  }
+}
+
+/** Upright pixels at the full size. Nothing else of the file goes further. */
+async function decode(image) {
+  checkSize(await image.metadata().catch(refuseAsCutOff));
   return image
     .autoOrient()
     .resize(FULL.edge, FULL.edge, {fit: 'inside', withoutEnlargement: true})

@@ -13,9 +13,11 @@ export async function storePhoto({db, clock, settings}, bytes, uploaderId) {
   const id = randomBytes(16).toString('hex');
   const url = photoUrlOf({id, placeholder});
   const heldUntil = new Date(millisOf(clock.now()) + DAY_MS);
+  // Null when the account was deleted while its upload waited.
+  const uploader = sql`(select id from users where id = ${uploaderId} for key share)`;
   // The row comes first, so that the sweep also finds what a failed write leaves.
   await db.many(
-    sql`insert into photos ${insertion({url, uploaderId, heldUntil})}`,
+    sql`insert into photos ${insertion({url, uploaderId: uploader, heldUntil})}`,
   );
   await writePhotoFiles(settings.PHOTO_DIR, id, files);
   return url;

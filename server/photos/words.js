@@ -21,6 +21,10 @@ export const photoProblems = {
   cutOff: 'This photo is cut off or damaged. Pick another copy',
   tooManyPixels: max =>
     `This photo has more than ${max / 1e6} megapixels. Pick a smaller one`,
+  tooLong: max =>
+    `This photo is more than ${max.toLocaleString('en-US')} pixels long. Pick a smaller one`,
+  tooHeavy: max =>
+    `WebP, progressive and 16-bit files can have up to ${max / 1e6} megapixels. Save this one as a plain JPEG`,
   notAttachable:
     'A photo is not one of your recent uploads. Remove it and add it again',
 };

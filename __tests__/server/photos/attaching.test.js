@@ -3,8 +3,8 @@ import {test} from 'node:test';
 import {cardUrlOf} from '@ongi/rules/photos';
 import {DAY_MS} from '@ongi/rules/time';
 import {sql} from '../../../server/database/sql.js';
-import {checkAttachable} from '../../../server/photos/store.js';
-import {reviewFixtures} from '../../support/reviews.js';
+import {checkAttachable, storePhoto} from '../../../server/photos/store.js';
+import {picture, reviewFixtures} from '../../support/reviews.js';
 import {serverForThisFile} from '../../support/testServer.js';
 
 const server = await serverForThisFile();
@@ -120,4 +120,18 @@ test("a deleted account takes its reviews and uploads, but not a place's photos"
   ]);
   const {ratingAvg, ratingCount, reviewPhotos} = await publicPlace(scene);
   assert.deepEqual([ratingAvg, ratingCount, reviewPhotos], [4, 1, []]);
+});
+
+test('an upload that outlasts its account is cleared like any other', async () => {
+  const user = await server.addUser();
+  await server.succeed('DELETE', '/me', {as: user});
+  const url = await storePhoto(
+    server.app,
+    await picture().jpeg().toBuffer(),
+    user.id,
+  );
+
+  server.clock.advance(DAY_MS);
+  await server.sweep();
+  assert.deepEqual(await served(url), [false]);
 });

@@ -127,6 +127,11 @@ test('an unreadable file is refused with its cause', async () => {
     [await cutOff(noise().png()), /cut off/],
     [await cutOff(noise().webp()), /cut off/],
     [await claiming(7072), /more than 50 megapixels/],
+    [await claiming(3000, {progressive: true}), /up to 8 megapixels/],
+    [
+      await picture({width: 16_385, height: 1}).png().toBuffer(),
+      /16,384 pixels long/,
+    ],
     [await claiming(65_000), /more than 50 megapixels/],
   ]) {
     const {status, body} = await upload(bytes);
@@ -166,6 +171,15 @@ test('a call without exactly one file names the field', async () => {
     assert.deepEqual([status, Object.keys(body.fields)], [400, ['file']]);
   }
   assert.equal((await send({as: null, body: photoForm(jpeg)})).status, 401);
+});
+
+test("a file's name does not matter", async () => {
+  const jpeg = new Blob([await picture().jpeg().toBuffer()]);
+  for (const name of ['사진 1.HEIC', `a.${'x'.repeat(400)}`, 'a.b/c', 'none']) {
+    const body = new FormData();
+    body.append('file', jpeg, name);
+    assert.equal((await send({body})).status, 201, name);
+  }
 });
 
 test('a traveler gets 60 tries an hour', async () => {

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {MAX_BLOCKED_AUTHORS} from '@ongi/rules/reviews/limits';
+import {sql} from '../../../server/database/sql.js';
 import {reviewFixtures} from '../../support/reviews.js';
 import {serverForThisFile} from '../../support/testServer.js';
 
@@ -171,4 +173,31 @@ test("a block is the reader's own, and changes nothing that others get", async (
 
   await unblock(reader);
   assert.deepEqual(await blockedBy(reader), []);
+});
+
+test('a reader blocks no more authors than one page can list', async () => {
+  const review = await addReview(await server.addScene());
+  const as = await server.addUser();
+  await server.db.many(sql`
+    with authors as (
+      insert into users (display_name, created_at)
+      select 'Rex', ${server.clock.now()} from generate_series(1, ${MAX_BLOCKED_AUTHORS})
+      returning id)
+    insert into blocked_authors (reader_id, author_id) select ${as.id}, id from authors`);
+
+  const {body} = await server.call(
+    'POST',
+    `/reviews/${review.id}/block-author`,
+    {as},
+  );
+  assert.equal(body.code, 'too_many_blocked');
+  const page = await server.succeed(
+    'GET',
+    `/me/blocked-authors?limit=${MAX_BLOCKED_AUTHORS}`,
+    {as},
+  );
+  assert.deepEqual(
+    [page.items.length, page.nextCursor],
+    [MAX_BLOCKED_AUTHORS, null],
+  );
 });
