@@ -44,7 +44,7 @@ function PickerNotice({uploads: {pickerNotice, limit}}) {
       message={t(`reviews.photos.notices.${pickerNotice}`, {limit})}>
       {pickerNotice === 'denied' && openSettings && (
         <Button
-          kind="link"
+          kind="outline"
           label={t('reviews.photos.openSettings')}
           onPress={openSettings}
         />

@@ -18,7 +18,7 @@ export function TrayPhoto({photo, number, isCover, onRemove, onMoveEarlier}) {
       {picked ? (
         <Image
           source={{uri: picked.uri}}
-          alt={label}
+          accessibilityLabel={label}
           contentFit="cover"
           style={StyleSheet.absoluteFill}
         />
@@ -26,7 +26,12 @@ export function TrayPhoto({photo, number, isCover, onRemove, onMoveEarlier}) {
         <Photo url={url} label={label} style={StyleSheet.absoluteFill} />
       )}
       {!url && (
-        <View style={[StyleSheet.absoluteFill, styles.veil]}>
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.veil,
+            problem && styles.failed,
+          ]}>
           {problem ? (
             <Icon name="alert-circle" size={28} color="page" />
           ) : (
@@ -48,7 +53,7 @@ export function TrayPhoto({photo, number, isCover, onRemove, onMoveEarlier}) {
           <Tag tone="good" label={t('reviews.photos.cover')} />
         </View>
       )}
-      {number > 1 && (
+      {url && number > 1 && (
         <DiscButton
           icon="arrow-left"
           label={t('reviews.photos.moveEarlier', {number})}
@@ -78,6 +83,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: space.md,
     backgroundColor: palette.scrim,
+  },
+  failed: {
+    borderWidth: 3,
+    borderColor: palette.danger,
+    borderRadius: radius.control,
   },
   progress: {alignSelf: 'stretch'},
   cover: {position: 'absolute', left: space.sm, bottom: space.sm},

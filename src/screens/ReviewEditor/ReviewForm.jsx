@@ -25,7 +25,7 @@ function HiddenNotice() {
       icon="eye-off-outline"
       message={t('reviews.editor.hiddenNotice')}>
       <Button
-        kind="link"
+        kind="outline"
         label={t('reviews.editor.appeal')}
         onPress={() => navigation.navigate('Support')}
       />

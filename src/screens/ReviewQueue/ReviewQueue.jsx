@@ -7,6 +7,7 @@ import {EmptyState} from '../../components/EmptyState.jsx';
 import {SearchField} from '../../components/forms/TextField.jsx';
 import {Divider, Stack} from '../../components/Layout.jsx';
 import {PagedList} from '../../components/PagedList.jsx';
+import {useSettled} from '../../components/useSettled.js';
 import {useReviewQueueInfiniteQuery} from '../../store/reviews.js';
 import {QueuedReview} from './QueuedReview.jsx';
 
@@ -17,7 +18,7 @@ export function ReviewQueue() {
   const {t} = useTranslation();
   const [filter, setFilter] = useState('all');
   const [typed, setTyped] = useState('');
-  const search = typed.trim();
+  const search = useSettled(typed.trim());
   const query = useReviewQueueInfiniteQuery({filter, search});
   return (
     <Stack gap="none" grow>
