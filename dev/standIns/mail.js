@@ -19,11 +19,12 @@ export async function startMailStandIn() {
     onMailFrom(address, session, done) {
       whenAwake(standIn).then(() => done(standIn.down && tryLater));
     },
-    async onData(stream, session, done) {
-      const {subject, text, html, attachments} = await simpleParser(stream);
+    onData(stream, session, done) {
       const to = session.envelope.rcptTo[0].address;
-      standIn.messages.push({to, subject, text, html, attachments});
-      done();
+      simpleParser(stream).then(({subject, text, html, attachments}) => {
+        standIn.messages.push({to, subject, text, html, attachments});
+        done();
+      }, done);
     },
   });
   // A sender that is killed resets its connection.

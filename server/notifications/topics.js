@@ -11,8 +11,11 @@ const VISIT = [
   'phone',
   'policy',
 ];
-const ENDED_REQUEST = ['reason', 'suggestedTimes', 'program', 'requestedTimes'];
 const GUEST = ['guest', 'program', 'party', 'place', 'code'];
+const ENDED_REQUEST = {
+  facts: ['reason', 'suggestedTimes', 'program', 'requestedTimes'],
+  push: ['place', 'reason'],
+};
 
 const isNotCanceled = ({status}) => status !== 'canceled';
 const isConfirmed = ({status}) => status === 'confirmed';
@@ -44,12 +47,12 @@ export const topics = {
         isConfirmed(booking) &&
         koreaDate(now) < koreaDate(booking.confirmedStart),
     },
-    declined: {facts: ENDED_REQUEST, push: ['place', 'reason']},
-    changeDeclined: {facts: ENDED_REQUEST, push: ['place', 'reason']},
-    lapsed: {facts: ENDED_REQUEST, push: ['place', 'reason']},
-    requestCanceled: {facts: ENDED_REQUEST, push: ['place', 'reason']},
-    changeCanceled: {facts: ENDED_REQUEST, push: ['place', 'reason']},
-    changeOvertaken: {facts: ENDED_REQUEST, push: ['place', 'reason']},
+    declined: ENDED_REQUEST,
+    changeDeclined: ENDED_REQUEST,
+    lapsed: ENDED_REQUEST,
+    requestCanceled: ENDED_REQUEST,
+    changeCanceled: ENDED_REQUEST,
+    changeOvertaken: ENDED_REQUEST,
     visitCanceled: {
       facts: ['reason', 'time', 'program', 'phone'],
       push: ['place', 'time', 'reason'],
@@ -87,7 +90,7 @@ export const topics = {
     visitMessage: {
       facts: ['message', 'time', ...GUEST],
       push: ['message', 'guest', 'time'],
-      holds: isNotCanceled,
+      holds: isConfirmed,
     },
     uncompleted: {
       facts: ['time', ...GUEST],

@@ -12,6 +12,7 @@ export function sharedCredential(clock, obtain) {
 
   function current(spent) {
     const now = millisOf(clock.now());
+    // A clock that was set back makes a credential look issued in the future.
     if (
       !held ||
       held === spent ||
