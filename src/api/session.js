@@ -46,8 +46,9 @@ export function createSession({send, secrets, storage, emit}) {
 
   async function renew() {
     const startedIn = era;
+    const owesSignOut = await storage.getItem(SIGN_OUT_OWED);
     try {
-      if (await storage.getItem(SIGN_OUT_OWED)) {
+      if (owesSignOut) {
         throw new Refusal(refusals.signedOut);
       }
       const reply = await postRefreshToken('/auth/refresh');
@@ -58,7 +59,10 @@ export function createSession({send, secrets, storage, emit}) {
     } catch (error) {
       if (isSignedOut(error) && era === startedIn) {
         forget();
-        await secrets?.clear();
+        // A sign-out that is still owed needs the token to name its session.
+        if (!owesSignOut) {
+          await secrets?.clear();
+        }
         emit({type: 'expired'});
       }
       throw error;
