@@ -4,7 +4,7 @@ import {accountProblems} from './refusals.js';
 
 /**
  * A number in E.164, however it was typed. One without a country code is read
- * as dialled at home, then as Korean (a travel SIM), then as lacking only its +.
+ * as dialled at home, or else as Korean (a travel SIM) or as lacking only its +.
  */
 export function readPhone(typed, homeCountry) {
   const text = typed.normalize('NFKC').replace(/^\(\+/, '+(');
@@ -14,7 +14,7 @@ export function readPhone(typed, homeCountry) {
     parse(text, {defaultCountry: 'KR', extract: false}),
     parse(withCountryCode, {extract: false}),
   ];
-  // Korea has dialling prefixes of its own that start with 00.
+  // Only a single leading 0 makes the Korean reading the likelier one.
   const readings = /^0[^0]/.test(text) ? elsewhere : elsewhere.reverse();
   const number =
     [atHome, ...readings].find(reading => reading?.isValid()) ?? atHome;

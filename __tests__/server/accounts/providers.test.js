@@ -7,7 +7,7 @@ import {accountSteps} from '../../support/accounts.js';
 import {serverForThisFile} from '../../support/testServer.js';
 
 const server = await serverForThisFile({environment: {LOG_LEVEL: 'silent'}});
-const {apple, kakao, naver} = server.standIns.logins;
+const {apple, kakao, naver, setOutage} = server.standIns.logins;
 const {
   dumpDatabase,
   isSignedIn,
@@ -24,11 +24,6 @@ const forAnotherApp = {
   kakao: {appId: 42},
   naver: {clientId: 'other'},
 };
-
-function setOutage(isOn) {
-  apple.down = naver.down = isOn;
-  kakao.faults = isOn ? Infinity : 0;
-}
 
 const notify = async (account, event) =>
   post('/auth/apple/notifications', await apple.notification(account, event));

@@ -36,6 +36,10 @@ export async function startLoginStandIns({clock}) {
   return {
     ...providers,
     routes,
+    setOutage(isOn) {
+      apple.down = naver.down = isOn;
+      kakao.faults = isOn ? Infinity : 0;
+    },
     environment: Object.assign({}, ...all.map(each => each.environment)),
     close: () => Promise.all(all.map(each => each.close())),
   };

@@ -55,13 +55,16 @@ function SignInAgainSheet({user, onDone, onClose}) {
   const login = useProviderLogin(user.methods, ({provider, proof}) =>
     confirm(provider, proof),
   );
+  const hasPassword = user.methods.includes('email');
+  const hasProvider = login.usable.length > 0;
+  const advice = hasPassword || hasProvider ? 'message' : 'onPhone';
   return (
     <Sheet title={t('account.again.title')} onClose={onClose}>
-      <Text>{t('account.again.message')}</Text>
-      {user.methods.includes('email') && (
+      <Text>{t(`account.again.${advice}`)}</Text>
+      {hasPassword && (
         <ByPassword email={user.email} confirm={confirm} onClose={onClose} />
       )}
-      {login.usable.length > 0 && <ProviderButtons login={login} />}
+      {hasProvider && <ProviderButtons login={login} />}
     </Sheet>
   );
 }

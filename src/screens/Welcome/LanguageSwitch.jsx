@@ -1,9 +1,11 @@
 import {DESK_LANGUAGES} from '@ongi/rules/accounts/languages';
 import {useRoute} from '@react-navigation/native';
 import {useEffect} from 'react';
+import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {Button} from '../../components/Button.jsx';
 import {signInLanguageChosen, useSession} from '../../store/session.js';
+import {space} from '../../theme.js';
 
 const CODES = Object.keys(DESK_LANGUAGES);
 
@@ -25,6 +27,10 @@ export function LanguageSwitch() {
       lang={other}
       label={DESK_LANGUAGES[other]}
       onPress={() => dispatch(signInLanguageChosen(other))}
+      style={styles.inset}
     />
   );
 }
+
+// An offset, as a margin would push the title off centre.
+const styles = StyleSheet.create({inset: {right: space.md}});

@@ -16,7 +16,7 @@ const HEIGHT = 128;
 
 function Pavilion() {
   return (
-    <G transform="translate(404 0)">
+    <G transform="translate(414 0)">
       <Rect x={-46} y={66} width={92} height={36} fill={palette.waitingTint} />
       <Path
         d="M-46 78h92M-46 90h92M-35 66v36M-25 66v36M-5 66v36M5 66v36M25 66v36M35 66v36"
@@ -52,7 +52,7 @@ function Pavilion() {
 
 function Pine() {
   return (
-    <G transform="translate(236 0)">
+    <G transform="translate(250 0)">
       <Path
         d="M0 112q9-18 1-33t7-32M3 86q10-3 17-12M0 72q-9-1-15-8"
         fill="none"
@@ -70,7 +70,7 @@ function Pine() {
 
 function HotSpring() {
   return (
-    <G transform="translate(300 0)">
+    <G transform="translate(310 0)">
       <Ellipse cy={114} rx={50} ry={9} fill={palette.ornament} opacity={0.55} />
       <Path
         d="M-58 117a9 8 0 0 1 18 0zM-43 123a8 6 0 0 1 16 0zM34 121a10 8 0 0 1 20 0z"
@@ -110,7 +110,7 @@ export function Scenery() {
             <Stop offset="1" stopColor={palette.ornament} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Circle cx={312} cy={34} r={18} fill={palette.page} />
+        <Circle cx={320} cy={34} r={18} fill={palette.page} />
         <G fill={`url(#${mist})`}>
           <Path d="M0 70q40-6 70-34 14-12 30 2 34 28 66 4 20-18 40 0 44 40 104 26 40-10 70-36 16-12 34 0 30 16 62-12 16-13 32 2 40 42 86 28 30-20 52-8 36 24 74 24v62H0z" />
           <Path d="M0 88q50-28 100-6 40 14 80-4 30-10 70 14 90 26 220-4 36-30 70-14 50 26 100 8 40-14 80 6v40H0z" />

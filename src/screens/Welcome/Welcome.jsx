@@ -51,11 +51,13 @@ function AlreadySignedIn({user}) {
   );
 }
 
-/** Also stands in for any screen that needs an account, and then has that screen's `route`. */
+/** Greets with the reason of the screen that it stands in for, or that its `for` param names. */
 export default function Welcome({route}) {
   const {t} = useTranslation();
   const {user, ownerId} = useSession();
-  const reason = ownerId ? 'expired' : reasonToSignIn(route.name);
+  const reason = ownerId
+    ? 'expired'
+    : reasonToSignIn(route.params?.for ?? route.name);
   return (
     <Screen action={<LanguageSwitch />}>
       {user ? (

@@ -95,7 +95,7 @@ export default {
     deletion: {
       title: 'Delete your Ongi account',
       message:
-        "Sign in first. You'll see what goes before anything is deleted.",
+        "Sign in, and you'll see what goes before anything is deleted. If you can't sign in here, ask us through Support below.",
     },
     desk: {
       title: 'Sign in to your desk',
@@ -152,13 +152,14 @@ export default {
   },
   again: {
     title: "Confirm it's you",
-    message:
-      'It has been a while since you signed in, and this change matters.',
+    message: 'To keep your account safe, sign in once more before this change.',
+    onPhone:
+      'Your ways to sign in do not work on this device. Use the Ongi app on your phone.',
     submit: 'Continue',
   },
   myPage: {
     inviteTitle: 'Make yourself at home',
-    invite: 'Sign in to request visits, save places and write reviews.',
+    invite: 'Sign in to request visits and save places.',
     activity: 'My activity',
     security: 'Security',
     help: 'Help and legal',
@@ -172,7 +173,7 @@ export default {
     dismiss: 'Stay signed in',
   },
   linking: {
-    heading: 'One account, several ways in',
+    heading: 'Your ways to sign in',
     intro: 'Each linked method opens this same profile.',
     linked: 'Linked',
     link: 'Link',
