@@ -4,6 +4,7 @@ import {
   appForThisFile,
   assertAccessible,
   LAPTOP,
+  PHONE,
   see,
   shown,
   SMALL_PHONE,
@@ -31,7 +32,11 @@ test('a new request is listed, counted, and confirmed in two taps', async () => 
   await assertAccessible(page);
 
   await row(page, 'Maya Chen').click();
-  for (const text of ['2 guests', 'Sore left shoulder', 'Nut allergy']) {
+  for (const text of [
+    '2 guests · United States',
+    'Sore left shoulder',
+    'Nut allergy',
+  ]) {
     await see(page, text);
   }
   await assertAccessible(page);
@@ -72,7 +77,8 @@ test('a started slot is disabled, and a decline keeps typed words until told oth
   const scene = await server.addScene();
   const booking = await server.addBooking(scene);
   server.clock.set('2027-03-16T11:00+09:00');
-  const page = await open(`inbox/${booking.id}`, {as: scene.staff});
+  const page = await open('inbox', {as: scene.staff, viewport: LAPTOP});
+  await row(page, 'Maya Chen').click();
   await see(page, 'Confirm Tue 16 Mar, 15:00');
   assert.ok(await page.getByRole('radio', {name: '10:00'}).isDisabled());
 
@@ -84,11 +90,15 @@ test('a started slot is disabled, and a decline keeps typed words until told oth
   await assertAccessible(page);
   await page.keyboard.press('Escape');
   await tap(page, 'Keep editing');
+  await page.setViewportSize(PHONE);
+  await page.getByText('Back to the list').waitFor();
   await see(page, '301/300');
 
   await tap(page, 'Fully booked', 'radio');
   await tap(page, 'Decline request');
   await see(page, 'Request declined');
+  await tap(page, 'Back to the list');
+  await see(page, 'No new requests');
   const {status, declineReason} = await travelerSees(scene, booking);
   assert.deepEqual([status, declineReason], ['canceled', 'Fully booked']);
 });
