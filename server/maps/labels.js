@@ -90,7 +90,7 @@ export function placeLabels(find) {
     const label = [1, -1]
       .map(way => ({
         ...stop,
-        point: moved(stop.point, Math.PI / 2, way * (STATION_RADIUS + 20)),
+        point: moved(stop.point, Math.PI / 2, way * (STATION_RADIUS + 23)),
       }))
       .find(each => discsOf(each).every(isFree));
     const isNew = stations.every(({name}) => name !== stop.name);

@@ -14,7 +14,7 @@ export const colours = {
   paper: '#FFFFFF',
 };
 
-export const textSizes = {name: 29, credit: 22};
+export const textSizes = {name: 33, credit: 25};
 
 /** From the bottom up. */
 export const AREAS = [

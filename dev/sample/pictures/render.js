@@ -20,6 +20,6 @@ export async function renderScene(name) {
 /** A picture as a guest's phone would frame it. */
 export const asSnapshot = bytes =>
   sharp(bytes)
-    .resize(720, 900, {withoutEnlargement: true})
+    .resize(576, 720, {withoutEnlargement: true})
     .jpeg({quality: 94})
     .toBuffer();
