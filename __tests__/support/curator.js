@@ -21,3 +21,6 @@ export async function curatorCalls(server) {
     attempt: through(server.call),
   };
 }
+
+export const field = (page, name) =>
+  page.getByRole('textbox', {name, exact: true});

@@ -26,3 +26,6 @@ create index on bookings using brin (created_at) with (autosummarize = on);
 create extension if not exists pg_trgm;
 create index on users using gin (display_name gin_trgm_ops, email gin_trgm_ops);
 create index on programs using gin (title gin_trgm_ops, title_ko gin_trgm_ops);
+create index on places using gin (
+  name gin_trgm_ops, name_ko gin_trgm_ops, area gin_trgm_ops, ref gin_trgm_ops
+);

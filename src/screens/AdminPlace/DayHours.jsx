@@ -19,6 +19,7 @@ export function tidied(day) {
 export function DayHours({weekday, day, problem, onChange, onCopy}) {
   const {t} = useTranslation();
   const name = t(`common.weekdays.${weekday}`);
+  const shortName = t(`common.weekdaysShort.${weekday}`);
   const [opens, closes] = timesOfDay(day);
 
   // Typing in a closed day opens it. Its times come back if it is ticked again.
@@ -44,8 +45,8 @@ export function DayHours({weekday, day, problem, onChange, onCopy}) {
         <View style={styles.name}>
           <Choice
             role="checkbox"
-            label={t(`common.weekdaysShort.${weekday}`)}
-            aria-label={t('admin.hours.openOn', {day: name})}
+            label={shortName}
+            aria-label={t('admin.hours.openOn', {day: shortName})}
             checked={day.isOpen}
             onPress={() => onChange({...day, isOpen: !day.isOpen})}
           />

@@ -100,7 +100,7 @@ export default {
     closed: 'Closed',
     opens: 'Opens',
     closes: 'Closes',
-    openOn: 'Open on {{day}}',
+    openOn: '{{day}}: open',
     opensOn: '{{day}} opens',
     closesOn: '{{day}} closes',
     overnight: 'Open until {{closes}} the next day',
