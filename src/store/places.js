@@ -1,5 +1,5 @@
 import {MAX_SAVED_PLACES} from '@ongi/rules/places/limits';
-import {useEffect, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useBookingPlaceQuery} from './bookings.js';
 import {
   keptForAnyone,
@@ -7,9 +7,11 @@ import {
   pagedEndpoint,
   serverData,
 } from './serverData.js';
+import {useAllPages} from './useAllPages.js';
 
 const FIRST_CARDS = 20;
 const CARDS_PER_PAGE = 250;
+const SAVED_PLACES = {type: 'Place', id: 'saved'};
 
 const placeData = serverData.injectEndpoints({
   endpoints: build => ({
@@ -26,7 +28,7 @@ const placeData = serverData.injectEndpoints({
     }),
     savedPlaces: build.query({
       query: () => api => api.places.listSaved({limit: MAX_SAVED_PLACES}),
-      providesTags: [{type: 'Place', id: 'saved'}],
+      providesTags: [SAVED_PLACES],
       ...keptForUser,
     }),
     setPlaceSaved: build.mutation({
@@ -34,17 +36,23 @@ const placeData = serverData.injectEndpoints({
         ({card, saved}) =>
         api =>
           saved ? api.places.save(card.id) : api.places.unsave(card.id),
-      onQueryStarted({card, saved}, {dispatch, queryFulfilled}) {
+      async onQueryStarted({card, saved}, {dispatch, queryFulfilled}) {
         const {undo} = dispatch(
           placeData.util.updateQueryData('savedPlaces', undefined, list => {
             const others = list.items.filter(({id}) => id !== card.id);
             list.items = saved ? [card, ...others] : others;
           }),
         );
-        queryFulfilled.catch(undo);
+        try {
+          await queryFulfilled;
+        } catch {
+          undo();
+          return;
+        }
+        // A fetch that is already under way may bring the list as it was before.
+        await dispatch(placeData.util.getRunningQueryThunk('savedPlaces'));
+        dispatch(placeData.util.invalidateTags([SAVED_PLACES]));
       },
-      invalidatesTags: (result, error) =>
-        error ? [] : [{type: 'Place', id: 'saved'}],
     }),
   }),
 });
@@ -55,13 +63,8 @@ export const {usePlaceQuery, useSavedPlacesQuery, useSetPlaceSavedMutation} =
 /** The `cards` of all places: a short page first, and the rest in the background. */
 export function useCatalog() {
   const query = placeData.useCatalogInfiniteQuery();
-  const {currentData, hasNextPage, isFetching, error, fetchNextPage} = query;
-  const canGoOn = hasNextPage && !isFetching && !error;
-  useEffect(() => {
-    if (canGoOn) {
-      fetchNextPage();
-    }
-  }, [canGoOn, currentData, fetchNextPage]);
+  useAllPages(query);
+  const {currentData} = query;
   const cards = useMemo(
     () => currentData?.pages.flatMap(page => page.items) ?? [],
     [currentData],

@@ -21,24 +21,27 @@ export function PhotoPager({contentFit, style, children, ...props}) {
     <Photo
       full
       url={photos[at]}
-      label={t('discover.photos.photo', {number: at + 1, total})}
       contentFit={contentFit}
       onLoadEnd={onLoadEnd}
       style={styles.photo}
     />
   );
   return (
-    <View role="group" aria-label={t('discover.photos.title')} style={style}>
-      {!slidesReady && renderPhoto(index)}
+    <View style={style}>
       <View
-        aria-hidden={!slidesReady}
-        style={[StyleSheet.absoluteFill, !slidesReady && styles.unseen]}>
-        <Slides
-          {...props}
-          renderPhoto={at =>
-            renderPhoto(at, at === index ? showSlides : undefined)
-          }
-        />
+        accessible
+        role="img"
+        aria-label={t('discover.photos.photo', {number: index + 1, total})}
+        style={StyleSheet.absoluteFill}>
+        {!slidesReady && renderPhoto(index)}
+        <View style={[StyleSheet.absoluteFill, !slidesReady && styles.unseen]}>
+          <Slides
+            {...props}
+            renderPhoto={at =>
+              renderPhoto(at, at === index ? showSlides : undefined)
+            }
+          />
+        </View>
       </View>
       {total > 1 && (
         <>

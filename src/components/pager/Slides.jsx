@@ -8,6 +8,8 @@ import {
 import {Carousel} from 'react-native-reanimated-carousel';
 
 const SWIPE_FROM = 10;
+// A flick carries on for this long. Snapping by page would undo a slow drag.
+const GLIDE_SECONDS = 0.25;
 
 function leaveVerticalDragsToThePage(pan) {
   pan.activeOffsetX([-SWIPE_FROM, SWIPE_FROM]);
@@ -39,6 +41,8 @@ export function Slides({photos, index, onIndexChange, onPress, renderPhoto}) {
             data={photos}
             defaultIndex={firstIndex}
             loop={false}
+            snapMode="nearest"
+            snapMomentum={GLIDE_SECONDS}
             overscrollEnabled={false}
             renderWindowSize={3}
             onConfigurePanGesture={leaveVerticalDragsToThePage}

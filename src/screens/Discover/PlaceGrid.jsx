@@ -27,25 +27,9 @@ function useGrid() {
 const byPosition = (card, index) => String(index);
 
 /** A card below the first rows is refilled after those have been painted. */
-function Cell({
-  card: latest,
-  isInView,
-  concerns,
-  position,
-  savedIds,
-  ...props
-}) {
-  const lagging = useDeferredValue(latest);
-  const card = isInView ? latest : lagging;
-  return (
-    <PlaceCard
-      {...props}
-      card={card}
-      leadingConcern={concerns.find(each => card.concerns.includes(each))}
-      kilometers={kilometersTo(card, position)}
-      saved={savedIds.has(card.id)}
-    />
-  );
+function InTurn({isInView, children}) {
+  const lagging = useDeferredValue(children);
+  return isInView ? children : lagging;
 }
 
 /** Cards in two columns, or more in a wide window. `concerns` are those asked for. */
@@ -74,17 +58,18 @@ export function PlaceGrid({
       maxToRenderPerBatch={1}
       columnWrapperStyle={styles.row}
       onScrollBeginDrag={Keyboard.dismiss}
-      renderItem={({item, index}) => (
-        <Cell
-          card={item}
-          isInView={index < columns * ROWS_IN_VIEW}
-          concerns={concerns}
-          position={position}
-          savedIds={savedIds}
-          setSaved={setSaved}
-          onOpen={open}
-          style={cell}
-        />
+      renderItem={({item: card, index}) => (
+        <InTurn isInView={index < columns * ROWS_IN_VIEW}>
+          <PlaceCard
+            card={card}
+            leadingConcern={concerns.find(each => card.concerns.includes(each))}
+            kilometers={kilometersTo(card, position)}
+            saved={savedIds.has(card.id)}
+            setSaved={setSaved}
+            onOpen={open}
+            style={cell}
+          />
+        </InTurn>
       )}
     />
   );

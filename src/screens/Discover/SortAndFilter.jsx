@@ -16,10 +16,7 @@ function Opener({icon, title, state, count, children}) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Tappable
-        aria-label={`${title}: ${state}`}
-        onPress={() => setOpen(true)}
-        style={styles.opener}>
+      <Tappable onPress={() => setOpen(true)} style={styles.opener}>
         <Icon name={icon} />
         <View style={styles.words}>
           <Inline gap="xs">

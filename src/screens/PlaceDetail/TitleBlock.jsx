@@ -11,17 +11,14 @@ import {OpenNow} from './OpenNow.jsx';
 
 function Rating({place: {ratingAvg, ratingCount}, onPress}) {
   const {t} = useTranslation();
-  const rating = ratingAvg?.toFixed(1);
   return ratingCount > 0 ? (
-    <Tappable
-      aria-label={t('discover.card.rated', {rating, count: ratingCount})}
-      disabled={!onPress}
-      onPress={onPress}
-      style={styles.rating}>
-      <Tag tone="good" icon="star" label={rating} />
-      <Text color="heading" style={onPress && styles.link}>
-        {t('discover.place.reviews', {count: ratingCount})}
-      </Text>
+    <Tappable disabled={!onPress} onPress={onPress} style={styles.rating}>
+      <Inline>
+        <Tag tone="good" icon="star" label={ratingAvg.toFixed(1)} />
+        <Text color="heading" style={onPress && styles.link}>
+          {t('discover.place.reviews', {count: ratingCount})}
+        </Text>
+      </Inline>
     </Tappable>
   ) : (
     <Tag tone="good" icon="creation" label={t('discover.card.new')} />
@@ -60,10 +57,8 @@ export function TitleBlock({place, action, onOpenReviews}) {
 const styles = StyleSheet.create({
   heading: {marginRight: -space.md},
   rating: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     alignSelf: 'flex-start',
-    gap: space.sm,
     marginVertical: -space.sm,
   },
   link: {textDecorationLine: 'underline'},

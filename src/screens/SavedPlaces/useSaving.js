@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useMemo, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/Toast.jsx';
 import {
   useSavedPlacesQuery,
@@ -10,7 +9,6 @@ import {useUser} from '../../store/session.js';
 
 /** Gives `savedIds` and `setSaved(card, saved)`, which first asks for a sign-in if it must. */
 export function useSaving() {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
   const isSignedIn = Boolean(useUser());
@@ -22,8 +20,7 @@ export function useSaving() {
     async (card, saved) => {
       if (!isSignedIn) {
         awaitingSignIn.current = card;
-        toast(t('discover.saved.signIn'));
-        navigation.navigate('Welcome');
+        navigation.navigate('Welcome', {for: 'SavedPlaces'});
         return;
       }
       const {error} = await send({card, saved});
@@ -31,7 +28,7 @@ export function useSaving() {
         toast(error.message);
       }
     },
-    [isSignedIn, navigation, send, t, toast],
+    [isSignedIn, navigation, send, toast],
   );
 
   useEffect(() => {

@@ -54,7 +54,6 @@ export default {
   saved: {
     title: 'Saved places',
     save: 'Save {{name}}',
-    signIn: 'Sign in to save places',
     empty: 'No saved places yet',
     emptyHelp: 'Tap the heart on a place to keep it here for your trip.',
     browse: 'Discover places',
