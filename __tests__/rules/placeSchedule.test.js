@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {openingsAround} from '@ongi/rules/places/hours';
 import {openState, upcomingClosures} from '@ongi/rules/places/schedule';
 import {daily} from '../support/fixtures.js';
 
@@ -23,6 +24,14 @@ test('overnight hours run into the next day unless that is closed', () => {
   assert.deepEqual(openState(place, at(11, '01:00')), openUntil('06:00'));
   assert.deepEqual(openState(place, at(11, '23:00')), openUntil('00:00'));
   assert.deepEqual(openState(place, at(12, '01:00')), opens(13, '22:00'));
+});
+
+test("a short opening inside the night before's does not end it", () => {
+  const place = {hours: {tue: ['20:00', '06:00'], wed: ['04:15', '05:00']}};
+  assert.deepEqual(
+    openingsAround(place, '2027-03-10').map(opening => opening.openUntil),
+    [360, 360],
+  );
 });
 
 test('a place that never closes has no closing time, and one with no hours no opening', () => {

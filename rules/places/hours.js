@@ -47,5 +47,12 @@ export function openingsAround(place, date) {
       next && next.start <= end ? Math.max(end, next.openUntil) : end;
     openings.unshift({start: midnight + open, end, openUntil});
   }
+  // An opening can lie wholly within that of the night before.
+  for (let at = 1; at < openings.length; at++) {
+    openings[at].openUntil = Math.max(
+      openings[at].openUntil,
+      openings[at - 1].openUntil,
+    );
+  }
   return openings;
 }
