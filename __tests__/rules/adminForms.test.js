@@ -105,3 +105,18 @@ test('a merge keeps both sides, and only a field changed two ways clashes', () =
   assert.deepEqual(mergeEdits(edits, []), merged);
   assert.deepEqual(mergeEdits(edits, ['name']), {...merged, name: 'Theirs'});
 });
+
+test('dates that two editors close or reopen all hold after a merge', () => {
+  const closing = (...days) => ({
+    closedDates: days.map(day => `2027-03-${day}`),
+  });
+  const edits = {
+    base: closing(11, 12, 13),
+    mine: closing(12, 13, 21),
+    theirs: closing(11, 13, 20),
+  };
+  assert.deepEqual(theirChanges(edits), [
+    {field: 'closedDates', clashes: false},
+  ]);
+  assert.deepEqual(mergeEdits(edits, []), closing(13, 20, 21));
+});

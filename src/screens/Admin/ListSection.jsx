@@ -62,7 +62,9 @@ export function ListSection({list, firstView, Editor, routeTo, canAdd}) {
       <Editor
         key={turn}
         id={openId}
-        onCreated={({id}) => setPane({id, turn})}
+        onCreated={({id}) =>
+          setPane(now => (now.turn === turn ? {id, turn} : now))
+        }
         onRemoved={() => show(null)}
       />
     </>
