@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -8,8 +8,11 @@ import {
 import {Carousel} from 'react-native-reanimated-carousel';
 
 const SWIPE_FROM = 10;
-// A flick carries on for this long. Snapping by page would undo a slow drag.
-const GLIDE_SECONDS = 0.25;
+// Snapping by page takes a flick, and a mouse is mostly let go at rest.
+const snapping = Platform.select({
+  web: {snapMode: 'nearest', snapMomentum: 0.2},
+  default: {snapMode: 'page'},
+});
 
 function leaveVerticalDragsToThePage(pan) {
   pan.activeOffsetX([-SWIPE_FROM, SWIPE_FROM]);
@@ -22,7 +25,7 @@ export function Slides({photos, index, onIndexChange, onPress, renderPhoto}) {
   const [firstIndex] = useState(index);
   useEffect(() => {
     if (carousel.current.getCurrentIndex() !== index) {
-      carousel.current.scrollTo({index, animated: true});
+      carousel.current.scrollTo({index, animated: false});
     }
   }, [index]);
   // A Pressable would take the end of a mouse's swipe for a click.
@@ -41,8 +44,7 @@ export function Slides({photos, index, onIndexChange, onPress, renderPhoto}) {
             data={photos}
             defaultIndex={firstIndex}
             loop={false}
-            snapMode="nearest"
-            snapMomentum={GLIDE_SECONDS}
+            {...snapping}
             overscrollEnabled={false}
             renderWindowSize={3}
             onConfigurePanGesture={leaveVerticalDragsToThePage}

@@ -8,7 +8,6 @@ export const ChoiceChips = memo(function ChipsOfFilter({
   words,
   allLabel,
   values,
-  icons,
   chosen,
   onChange,
 }) {
@@ -24,7 +23,6 @@ export const ChoiceChips = memo(function ChipsOfFilter({
       {values.map(value => (
         <Chip
           key={value}
-          icon={icons?.[value]}
           label={t(`catalog.${words}.${value}`)}
           selected={chosen.includes(value)}
           onPress={() => onChange({[filter]: toggled(chosen, value)})}

@@ -7,19 +7,6 @@ import {useAnnouncement} from '../../components/useAnnouncement.js';
 import {space} from '../../theme.js';
 import {ChoiceChips} from './ChoiceChips.jsx';
 
-const concernIcons = {
-  recovery: 'battery-heart-variant',
-  relaxation: 'spa-outline',
-  'swelling care': 'water-outline',
-  'tension relief': 'hand-heart-outline',
-  'skin firming': 'face-woman-shimmer-outline',
-  'jet lag care': 'airplane',
-  'muscle tension': 'arm-flex-outline',
-  fatigue: 'sleep',
-  puffiness: 'eye-outline',
-  stress: 'meditation',
-};
-
 /** The head of the list: the chips, and a `summary` of what they found. */
 export function Needs({filters, onChange, summary}) {
   const {t} = useTranslation();
@@ -27,18 +14,22 @@ export function Needs({filters, onChange, summary}) {
   return (
     <>
       <Band style={styles.band}>
-        <Text variant="section" heading={2} style={styles.inset}>
-          {t('discover.needs')}
-        </Text>
-        <Text color="secondary" style={[styles.inset, styles.hint]}>
-          {t('discover.needsHint')}
-        </Text>
+        {/* A search needs the room, as the keyboard covers half the screen. */}
+        {filters.search === '' && (
+          <>
+            <Text variant="section" heading={2} style={styles.inset}>
+              {t('discover.needs')}
+            </Text>
+            <Text color="secondary" style={[styles.inset, styles.hint]}>
+              {t('discover.needsHint')}
+            </Text>
+          </>
+        )}
         <ChoiceChips
           filter="concern"
           words="concerns"
           allLabel={t('common.all')}
           values={CONCERNS}
-          icons={concernIcons}
           chosen={filters.concern}
           onChange={onChange}
         />

@@ -1,7 +1,7 @@
 export default {
   search: 'Search places, areas or needs',
   needs: 'What do you need today?',
-  needsHint: 'Spas and studios in Korea, requested in English.',
+  needsHint: 'Korean spas, requested in English.',
   concerns: 'Concerns',
   categories: 'Kinds of place',
   allCategories: 'All kinds',
