@@ -1,4 +1,5 @@
-import {insertUser} from '../accounts/users.js';
+import {claimMethod, emailMethod} from '../accounts/methods.js';
+import {findUser, insertUser} from '../accounts/users.js';
 import {assignments, sql} from '../database/sql.js';
 
 /**
@@ -7,22 +8,13 @@ import {assignments, sql} from '../database/sql.js';
  * `check(user)` may refuse an account that exists; the rest of `profile` is for a new one.
  */
 export async function appoint(tx, {email, post, profile, check}) {
-  // Two calls for one new address take turns, so the second finds the first's account.
-  await tx.many(
-    sql`select pg_advisory_xact_lock(hashtextextended(${email}, 0))`,
-  );
-  const user = await tx.one(sql`
-    select u.* from users u join sign_in_methods m on m.user_id = u.id
-    where m.provider = 'email' and m.subject = ${email} for no key update of u`);
-  if (!user) {
-    return insertUser(
-      tx,
-      {...profile, ...post, email},
-      {provider: 'email', subject: email},
-    );
+  const method = emailMethod(email);
+  const held = await claimMethod(tx, method);
+  if (!held) {
+    return insertUser(tx, {...profile, ...post, email}, method);
   }
-  check?.(user);
+  check?.(await findUser(tx, held.userId));
   return tx.one(
-    sql`update users set ${assignments(post)} where id = ${user.id} returning *`,
+    sql`update users set ${assignments(post)} where id = ${held.userId} returning *`,
   );
 }
