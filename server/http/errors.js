@@ -7,6 +7,9 @@ const FOREIGN_KEY_VIOLATION = '23503';
 const lostItsUser = ({code, detail}) =>
   code === FOREIGN_KEY_VIOLATION && detail.includes('"users"');
 
+/** A disk that is full, read-only or gone, for example. */
+export const isSystemFailure = error => Boolean(error.syscall);
+
 function refusalFor(error) {
   if (error instanceof Refusal) {
     return error;
@@ -23,7 +26,9 @@ function refusalFor(error) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Refusal({...refusals.invalid, message: error.message});
   }
-  return new Refusal(refusals.broken);
+  return new Refusal(
+    isSystemFailure(error) ? refusals.unavailable : refusals.broken,
+  );
 }
 
 export function sendError(error, request, reply) {

@@ -1,6 +1,6 @@
 import {MAX_PHOTO_PIXELS} from '@ongi/rules/photos';
-import {Refusal, refusals} from '@ongi/rules/refusals';
 import {rgbaToThumbHash} from 'thumbhash';
+import {unusableFile} from '../http/uploads.js';
 import {photoProblems} from './words.js';
 
 const FULL = {edge: 1600, quality: 78};
@@ -17,10 +17,7 @@ const MAX_HEAVY_PIXELS = 8_000_000;
 const READABLE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC = /^.{4}ftyp(hei|hev|mif1|msf1)/s;
 
-export const unreadable = message =>
-  new Refusal({...refusals.invalid, message}, {fields: {file: message}});
-
-const refuseAsCutOff = () => Promise.reject(unreadable(photoProblems.cutOff));
+const refuseAsCutOff = () => Promise.reject(unusableFile(photoProblems.cutOff));
 
 /** Loaded on first use and kept lean, as libvips is the server's largest part. */
 async function loadSharp() {
@@ -33,10 +30,10 @@ async function loadSharp() {
 function checkFormat(bytes) {
   const start = bytes.toString('latin1', 0, 12);
   if (start === '') {
-    throw unreadable(photoProblems.empty);
+    throw unusableFile(photoProblems.empty);
   }
   if (!READABLE.test(start)) {
-    throw unreadable(
+    throw unusableFile(
       HEIC.test(start) ? photoProblems.heic : photoProblems.notAnImage,
     );
   }
@@ -44,14 +41,14 @@ function checkFormat(bytes) {
 
 function checkSize({width, height, format, depth, isProgressive}) {
   if (width * height > MAX_PHOTO_PIXELS) {
-    throw unreadable(photoProblems.tooManyPixels(MAX_PHOTO_PIXELS));
+    throw unusableFile(photoProblems.tooManyPixels(MAX_PHOTO_PIXELS));
   }
   if (Math.max(width, height) > MAX_EDGE) {
-    throw unreadable(photoProblems.tooLong(MAX_EDGE));
+    throw unusableFile(photoProblems.tooLong(MAX_EDGE));
   }
   const isHeavy = isProgressive || format === 'webp' || depth !== 'uchar';
   if (isHeavy && width * height > MAX_HEAVY_PIXELS) {
-    throw unreadable(photoProblems.tooHeavy(MAX_HEAVY_PIXELS));
+    throw unusableFile(photoProblems.tooHeavy(MAX_HEAVY_PIXELS));
   }
 }
 
