@@ -1,8 +1,8 @@
 import {languageOf, mayAccess} from '@ongi/rules/accounts/roles';
 import {useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {StyleSheet, View} from 'react-native';
-import {CoveredContext} from '../components/covered.js';
+import {Platform, StyleSheet, View} from 'react-native';
+import {CoveredContext, useIsCovered} from '../components/covered.js';
 import {DeadEnd} from '../components/DeadEnd.jsx';
 import {useSession} from '../store/session.js';
 import {Language} from '../strings/Language.jsx';
@@ -11,12 +11,18 @@ import {screens} from './screens/index.js';
 
 function LoadedScreen({name, ...props}) {
   const {Component, failed, retry} = useScreenComponent(name);
+  // A screen may outlast its user's session, but never starts without one.
+  const isCovered = useIsCovered();
+  const [started, setStarted] = useState(false);
+  if (Component && !isCovered && !started) {
+    setStarted(true);
+  }
   if (failed) {
     return (
       <DeadEnd icon="wifi-off" titleKey="common.loadFailed" onRetry={retry} />
     );
   }
-  return Component ? <Component {...props} /> : null;
+  return started ? <Component {...props} /> : null;
 }
 
 function Crashed({resetErrorBoundary}) {
@@ -31,7 +37,10 @@ function Crashed({resetErrorBoundary}) {
 
 function Part({language, hidden = false, children}) {
   return (
-    <View lang={language} style={hidden ? styles.hidden : styles.shown}>
+    <View
+      lang={language}
+      aria-hidden={hidden}
+      style={hidden ? styles.hidden : styles.shown}>
       <Language code={language}>
         <CoveredContext value={hidden}>
           <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
@@ -85,5 +94,14 @@ export function ScreenGate(props) {
 
 const styles = StyleSheet.create({
   shown: {flex: 1},
-  hidden: {display: 'none'},
+  hidden: Platform.select({
+    web: {display: 'none'},
+    // A phone could not open the screen's question about leaving under display: none.
+    default: {
+      position: 'absolute',
+      inset: 0,
+      opacity: 0,
+      pointerEvents: 'none',
+    },
+  }),
 });

@@ -3,6 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../device/context.js';
 import {ConfirmSheet} from '../ConfirmSheet.jsx';
+import {CoveredContext} from '../covered.js';
 
 /**
  * Asks before unsaved input is lost. Render `question` in the screen, wrap any
@@ -26,18 +27,21 @@ export function useLeaveGuard(hasUnsavedInput) {
     [hasUnsavedInput, warnBeforeClosing],
   );
 
+  // It is asked over Welcome too, whose Back would discard the input behind it.
   const question = leave && (
-    <ConfirmSheet
-      title={t('common.leave.title')}
-      message={t('common.leave.message')}
-      confirmLabel={t('common.leave.confirm')}
-      dismissLabel={t('common.leave.dismiss')}
-      onClose={() => setLeave(null)}
-      onConfirm={() => {
-        setLeave(null);
-        leave();
-      }}
-    />
+    <CoveredContext value={false}>
+      <ConfirmSheet
+        title={t('common.leave.title')}
+        message={t('common.leave.message')}
+        confirmLabel={t('common.leave.confirm')}
+        dismissLabel={t('common.leave.dismiss')}
+        onClose={() => setLeave(null)}
+        onConfirm={() => {
+          setLeave(null);
+          leave();
+        }}
+      />
+    </CoveredContext>
   );
   return {
     question,
