@@ -59,7 +59,10 @@ export default [
     },
     rules: {
       'import-x/named': 'error',
-      'import-x/no-unresolved': ['error', {ignore: ['^(?!\\.|@ongi/)']}],
+      'import-x/no-unresolved': [
+        'error',
+        {ignore: ['^(?!\\.|@ongi/)', '/service$']},
+      ],
       'import-x/no-restricted-paths': ['error', {zones}],
       'import-x/order': [
         'error',

@@ -65,6 +65,9 @@ ${logins.join('\n')}
 }
 
 try {
+  console.log(
+    'Starting Ongi. The first start also draws and loads the sample data.',
+  );
   const standIns = await startStandIns({clock});
   standIns.push.grantsPermission = true;
   const api = await startApi(standIns);
