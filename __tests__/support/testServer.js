@@ -16,7 +16,7 @@ import {eventually} from './eventually.js';
 import {createFixtures} from './fixtures.js';
 
 /** `as` signs a user in afresh for the call; `token` sends a given access token. */
-const caller = (app, url) =>
+export const caller = (app, url) =>
   async function call(method, path, {as, token, body, headers} = {}) {
     const bearer = as ? (await startSession(app, as.id)).accessToken : token;
     const isJson = body !== undefined && !(body instanceof FormData);
