@@ -1,6 +1,6 @@
 import {cardUrlOf, readPhotoUrl} from '@ongi/rules/photos';
 import {Image} from 'expo-image';
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {palette, radius} from '../theme.js';
 import {Icon} from './Icon.jsx';
@@ -28,9 +28,11 @@ export const Photo = memo(function ServerPhoto({
   style,
 }) {
   const serverUrl = useServerUrl();
+  // When a card is refilled, its words are painted before its picture is set up.
+  const isDue = useDeferredValue(url) === url;
   return (
     <View aria-hidden={!label} style={[styles.frame, style]}>
-      {url ? (
+      {Boolean(url) && isDue && (
         <Image
           source={{uri: serverUrl + (full ? url : cardUrlOf(url))}}
           placeholder={placeholderOf(url)}
@@ -38,14 +40,12 @@ export const Photo = memo(function ServerPhoto({
           contentFit={contentFit}
           cachePolicy="memory-disk"
           onLoadEnd={onLoadEnd}
-          recyclingKey={url}
           draggable={false}
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <Icon name="spa-outline" size={32} color="ornament" />
       )}
+      {!url && <Icon name="spa-outline" size={32} color="ornament" />}
     </View>
   );
 });

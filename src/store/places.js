@@ -49,6 +49,10 @@ const placeData = serverData.injectEndpoints({
           undo();
           return;
         }
+        if (saved) {
+          // So that it can be read offline without ever having been opened.
+          dispatch(placeData.util.prefetch('place', card.id, {}));
+        }
         // A fetch that is already under way may bring the list as it was before.
         await dispatch(placeData.util.getRunningQueryThunk('savedPlaces'));
         dispatch(placeData.util.invalidateTags([SAVED_PLACES]));

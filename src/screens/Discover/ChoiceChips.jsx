@@ -2,6 +2,16 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow, toggled} from '../../components/Chip.jsx';
 
+const ValueChip = memo(function ChipOfValue({
+  filter,
+  value,
+  onChange,
+  ...props
+}) {
+  const toggle = before => ({[filter]: toggled(before[filter], value)});
+  return <Chip {...props} onPress={() => onChange(toggle)} />;
+});
+
 /** A row of chips for one filter. `words` is where the strings name it and its values. */
 export const ChoiceChips = memo(function ChipsOfFilter({
   filter,
@@ -21,11 +31,13 @@ export const ChoiceChips = memo(function ChipsOfFilter({
         onPress={() => onChange({[filter]: []})}
       />
       {values.map(value => (
-        <Chip
+        <ValueChip
           key={value}
+          filter={filter}
+          value={value}
           label={t(`catalog.${words}.${value}`)}
           selected={chosen.includes(value)}
-          onPress={() => onChange({[filter]: toggled(chosen, value)})}
+          onChange={onChange}
         />
       ))}
     </ChipRow>

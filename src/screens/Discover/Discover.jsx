@@ -29,8 +29,12 @@ export default function Discover({navigation}) {
   const {savedIds, setSaved} = useSaving();
   const grid = useRef(null);
   const [criteria, setCriteria] = useState({...NO_FILTERS, sort: SORTS[0]});
+  // Takes the criteria that change, or a function that makes them from those before.
   const change = useCallback(changes => {
-    setCriteria(before => ({...before, ...changes}));
+    setCriteria(before => ({
+      ...before,
+      ...(typeof changes === 'function' ? changes(before) : changes),
+    }));
     grid.current.scrollToOffset({offset: 0, animated: false});
   }, []);
   const matches = useMemo(
