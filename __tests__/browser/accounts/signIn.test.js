@@ -144,6 +144,8 @@ test('what was typed is still there after an expired sign-in', async () => {
   await tap(page, 'Send');
 
   await see(page, 'Please sign in again');
+  await tap(page, 'Back');
+  await tap(page, 'Keep editing');
   await field(page, 'E-mail').fill(user.email);
   await field(page, 'Password').fill('a guess');
   await tap(page, 'Sign in');
@@ -156,4 +158,22 @@ test('what was typed is still there after an expired sign-in', async () => {
     await server.db.many(sql`select category, text from feedback`),
     [{category: 'idea', text: 'More places on Jeju, please'}],
   );
+});
+
+test('a screen that loads after the sign-in has expired opens once its owner is back', async () => {
+  const user = await server.addUser({password: PASSWORD});
+  const page = await open('about:blank', {as: user});
+  await endSessionsOf(server.db, user.id);
+  await page.route('**/EditProfile*', async route => {
+    await see(page, 'Please sign in again');
+    await route.continue();
+  });
+  const screenArrived = page.waitForResponse('**/EditProfile*');
+  await page.goto('me/profile');
+  await screenArrived;
+
+  await field(page, 'E-mail').fill(user.email);
+  await field(page, 'Password').fill(PASSWORD);
+  await tap(page, 'Sign in');
+  assert.equal(await field(page, 'Display name').inputValue(), 'Maya Chen');
 });
