@@ -1,0 +1,4 @@
+<!-- For Android 7, which has no adaptive icons. -->
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+  <item android:drawable="@drawable/mark" />
+</layer-list>
