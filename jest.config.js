@@ -3,6 +3,7 @@ const UNCOMPILED = [
   '[^/]*react-native[^/]*',
   '@react-navigation',
   '@invertase',
+  '@mj-studio',
   '@notifee',
   '@reduxjs',
   '@standard-schema',
@@ -25,6 +26,7 @@ const projectFor = platform => ({
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/__tests__/phone/setup.js',
+    '<rootDir>/__tests__/phone/device/nativeModules.js',
   ],
 });
 
