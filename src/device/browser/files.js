@@ -1,3 +1,5 @@
+import {MAX_SHEET_BYTES} from '@ongi/rules/sheets/limits';
+
 export const chooseFiles = attributes =>
   new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), {
@@ -11,7 +13,13 @@ export const chooseFiles = attributes =>
 export const files = {
   async pickSheet() {
     const [file] = await chooseFiles({accept: '.csv,.tsv,.txt,.xlsx'});
-    return file ? {name: file.name, size: file.size, file} : null;
+    if (!file) {
+      return null;
+    }
+    const {name, size} = file;
+    // A copy, since a browser cannot send a file that was saved again after it was picked.
+    const bytes = await file.slice(0, MAX_SHEET_BYTES + 1).arrayBuffer();
+    return {name, size, file: new File([bytes], name)};
   },
   async save({name, type, base64}) {
     const href = `data:${type};base64,${base64}`;

@@ -1,1 +1,7 @@
-export const sheetsScreens = {};
+export const sheetsScreens = {
+  SheetImport: {
+    path: 'admin/import',
+    access: 'curator',
+    load: () => import('../../screens/SheetImport/SheetImport.jsx'),
+  },
+};
