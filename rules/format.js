@@ -52,13 +52,18 @@ export const formatInstant = (instant, language = 'en') =>
     formatSlot({date: koreaDate(instant), slot: koreaTime(instant)}, language),
   );
 
+const numberFormat = new Intl.NumberFormat('en-US');
+
+/** "120,000" */
+export const formatNumber = number => numberFormat.format(number);
+
 /** Null when there is no price to show. */
 export function formatPrice(priceKrw, language = 'en') {
   if (typeof priceKrw !== 'number') {
     return null;
   }
   const {free, won} = wordings[language];
-  return priceKrw === 0 ? free : won(priceKrw.toLocaleString('en-US'));
+  return priceKrw === 0 ? free : won(formatNumber(priceKrw));
 }
 
 /** Null when there is no duration to show. */
