@@ -27,6 +27,9 @@ const {server, open} = await appForThisFile({
 });
 const {lastMailTo} = accountSteps(server);
 
+const typeOnceFocused = (page, name, keys) =>
+  field(page, name).and(page.locator(':focus')).pressSequentially(keys);
+
 async function signOut(page) {
   await tap(page, 'Sign out');
   await tap(page.getByRole('dialog'), 'Sign out');
@@ -48,7 +51,13 @@ test('a visitor signs up by e-mail, and returns to the request that asked for it
   await see(page, 'Check your e-mail');
   const code = codeIn(await lastMailTo('noor@ongi.test'));
 
-  await page.keyboard.type(`${otherCodeThan(code)}\n${PASSWORD}\nNoor Haddad`);
+  await typeOnceFocused(
+    page,
+    'Code from the e-mail',
+    `${otherCodeThan(code)}\n`,
+  );
+  await typeOnceFocused(page, 'Password', `${PASSWORD}\n`);
+  await typeOnceFocused(page, 'Display name', 'Noor Haddad');
   await tap(page, 'Country: Choose');
   await page.getByRole('searchbox', {name: 'Search', exact: true}).fill('uae');
   await assertAccessible(page);
