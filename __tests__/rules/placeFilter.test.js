@@ -4,6 +4,7 @@ import {cardOf} from '@ongi/rules/places/cards';
 import {kilometersTo} from '@ongi/rules/places/distance';
 import {findPlaces, SORTS} from '@ongi/rules/places/filter';
 import {isClosedOn} from '@ongi/rules/places/hours';
+import {concernsMeantBy} from '@ongi/rules/places/search';
 import {
   CATEGORIES,
   CONCERNS,
@@ -164,6 +165,20 @@ test('a match in the name comes first', () => {
     findPlaces(cards, {search: 'pine'}).map(({name}) => name),
     ['Pine House', 'Loved'],
   );
+});
+
+test('a place known for a need comes before one that also offers it', () => {
+  const cards = cardsOf([
+    {
+      name: 'Loved',
+      ratingAvg: 5,
+      ratingCount: 90,
+      programs: [program('Bath', null, 'stress', 'fatigue', 'muscle tension')],
+    },
+    {name: 'Expert', programs: [program('Bath', null, 'muscle tension')]},
+  ]);
+  assert.deepEqual(findPlaces(cards, {search: 'stiff'}), [cards[1], cards[0]]);
+  assert.deepEqual(concernsMeantBy('jetlag care in Seoul'), ['jet lag care']);
 });
 
 test('each sort puts places without its value last', () => {

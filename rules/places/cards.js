@@ -1,6 +1,8 @@
 import {weekdayOf, WEEKDAYS} from '../time.js';
 import {isExtraClosing} from './hours.js';
 
+/** How many of a card's concerns count as what the place is known for. */
+export const TOP_CONCERNS = 2;
 const TOP_RATED = {ratingAvg: 4.7, ratingCount: 3};
 
 /** The distinct values of a list, the most frequent first. */

@@ -1,11 +1,14 @@
+import {TOP_CONCERNS} from './cards.js';
 import {FILLER_WORDS, MEANINGS} from './travelerWords.js';
 import {wordsMeantBy} from './typos.js';
+import {CONCERNS} from './vocabulary.js';
 
 const MAX_TERMS = 8;
 const COMPLETES_FROM = 3;
 
 // A word weighs the most in a name, and the least when only its meaning is there.
 const WEIGHT = {name: 4, anywhere: 2, meaning: 1};
+const SPECIALTY_BONUS = 0.5;
 
 /** Without case, accents or punctuation. Hangul falls into letters, so half a syllable matches. */
 const wordsOf = text =>
@@ -34,7 +37,8 @@ const textsOf = oncePer(card => {
     ...card.programTitles,
     ...card.concerns,
   ]);
-  return {name, anywhere: name + rest};
+  const specialties = searchable(card.concerns.slice(0, TOP_CONCERNS));
+  return {name, specialties, anywhere: name + rest};
 });
 
 const vocabularyOf = oncePer(cards => {
@@ -47,6 +51,8 @@ const vocabularyOf = oncePer(cards => {
   return words;
 });
 
+const isTelling = word => !FILLER_WORDS.has(word);
+
 const singular = word => word.replace(/(...)s$/, '$1');
 
 const meaningsOf = word => MEANINGS.get(word) ?? MEANINGS.get(singular(word));
@@ -56,14 +62,17 @@ function weigherOf(word) {
   // Korean joins words with no space between them.
   const start = /^[a-z0-9]/.test(word) ? ` ${singular(word)}` : word;
   const meanings = (meaningsOf(word) ?? []).map(meant => ` ${meant}`);
+  const isMeantIn = text => meanings.some(meant => text.includes(meant));
   return card => {
-    const {name, anywhere} = textsOf(card);
+    const {name, specialties, anywhere} = textsOf(card);
+    const bonus =
+      specialties.includes(start) || isMeantIn(specialties)
+        ? SPECIALTY_BONUS
+        : 0;
     if (anywhere.includes(start)) {
-      return name.includes(start) ? WEIGHT.name : WEIGHT.anywhere;
+      return bonus + (name.includes(start) ? WEIGHT.name : WEIGHT.anywhere);
     }
-    return meanings.some(meant => anywhere.includes(meant))
-      ? WEIGHT.meaning
-      : 0;
+    return isMeantIn(anywhere) ? bonus + WEIGHT.meaning : 0;
   };
 }
 
@@ -117,7 +126,7 @@ export function searchCards(cards, search) {
   if (words.length === 0) {
     return new Map();
   }
-  const telling = words.filter(word => !FILLER_WORDS.has(word));
+  const telling = words.filter(isTelling);
   const terms = (telling.length > 0 ? telling : words).slice(0, MAX_TERMS);
   const matches = matchAll(cards, terms);
   // "Myeong-dong" for "Myeongdong".
@@ -125,3 +134,16 @@ export function searchCards(cards, search) {
     ? matchAll(cards, [terms.join('')])
     : matches;
 }
+
+const concernCards = CONCERNS.map(name => ({
+  name,
+  programTitles: [],
+  concerns: [],
+}));
+
+/** The concerns that any word of a search points to. */
+export const concernsMeantBy = search =>
+  wordsOf(search)
+    .filter(isTelling)
+    .flatMap(word => [...matchAll(concernCards, [word]).keys()])
+    .map(({name}) => name);

@@ -31,13 +31,15 @@ const PHRASEBOOK = [
     meant: ['skin firming'],
   },
   {
-    said: 'face facial eye',
+    said: 'face eye',
     meant: ['face', 'facial', 'puffiness', 'skin firming'],
   },
   {
-    said: 'foot feet leg ankle calves',
+    said: 'feet leg ankle calves',
     meant: ['foot', 'feet', 'swelling care', 'fatigue'],
   },
+  {said: 'facial', meant: ['face', 'aesthetic']},
+  {said: 'foot', meant: ['feet']},
   {said: 'skincare beauty kbeauty esthetic', meant: ['aesthetic']},
   {said: 'massage', meant: ['bodycare', 'muscle tension', 'tension relief']},
   {said: 'wellness', meant: ['holistic', 'spa']},

@@ -1,5 +1,6 @@
 import {findPlaces, NO_FILTERS, SORTS} from '@ongi/rules/places/filter';
 import {MAX_SEARCH_LENGTH} from '@ongi/rules/places/limits';
+import {concernsMeantBy} from '@ongi/rules/places/search';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -62,7 +63,7 @@ export default function Discover({navigation}) {
       <PlaceGrid
         ref={grid}
         cards={matches}
-        concerns={criteria.concern}
+        concerns={[...criteria.concern, ...concernsMeantBy(criteria.search)]}
         position={position}
         savedIds={savedIds}
         setSaved={setSaved}

@@ -1,5 +1,5 @@
 import {formatPrice} from '@ongi/rules/format';
-import {isTopRated} from '@ongi/rules/places/cards';
+import {isTopRated, TOP_CONCERNS} from '@ongi/rules/places/cards';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,8 +9,6 @@ import {Text} from '../../components/Text.jsx';
 import {space} from '../../theme.js';
 import {SaveButton} from '../SavedPlaces/SaveButton.jsx';
 import {RatingCapsule, Ribbon} from './CardMarks.jsx';
-
-const CONCERNS_SHOWN = 2;
 
 function distanceText(t, kilometers) {
   const meters = Math.max(Math.round(kilometers * 20), 1) * 50;
@@ -49,7 +47,7 @@ export const PlaceCard = memo(function CardOfPlace({
   ]);
   const concerns = dotted(
     [...new Set([leadingConcern, ...card.concerns])]
-      .slice(0, CONCERNS_SHOWN)
+      .slice(0, TOP_CONCERNS)
       .map(concern => concern && t(`catalog.concerns.${concern}`)),
   );
   return (
