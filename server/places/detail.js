@@ -1,6 +1,6 @@
+import {placeForTravelers} from '@ongi/rules/places/views';
 import {mapUrlOf} from '../maps/mapUrl.js';
 import {reviewsOverview} from '../reviews/records.js';
-import {placeForTravelers} from './records.js';
 
 /** All that Place Detail shows. */
 export async function placeDetail(app, place, bookedProgramId) {

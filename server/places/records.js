@@ -44,13 +44,3 @@ export async function loadPlace({db, clock}, id) {
   ]);
   return place && {...withHolidayDates(place, clock.now()), programs};
 }
-
-const withoutCuratorFields = ({ref, version, ...fields}) => fields;
-
-/** What a traveler sees of a place. Somebody who booked a program still sees it. */
-export const placeForTravelers = (place, bookedProgramId) => ({
-  ...withoutCuratorFields(place),
-  programs: place.programs
-    .filter(({id, active}) => active || id === bookedProgramId)
-    .map(withoutCuratorFields),
-});

@@ -1,2 +1,4 @@
+import {formatNumber} from '@ongi/rules/format';
+
 export const countedPlaces = (t, count) =>
-  t('discover.count', {count, amount: count.toLocaleString('en-US')});
+  t('discover.count', {count, amount: formatNumber(count)});
