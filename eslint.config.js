@@ -48,7 +48,7 @@ export default [
   {
     files: ['**/*.{js,jsx,cjs}'],
     languageOptions: {
-      // Expo's runtime adds it on phones.
+      // Hermes has it too.
       globals: {TextDecoder: 'readonly'},
       parserOptions: {ecmaVersion: 'latest', ecmaFeatures: {jsx: true}},
     },
