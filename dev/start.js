@@ -9,6 +9,7 @@ import {readSettings} from '../server/settings.js';
 import {ensureDatabase} from './databases.js';
 import {loadSampleData} from './sample/load.js';
 import {TEST_LOGINS, TEST_PASSWORD} from './sample/logins.js';
+import {STAND_IN_HOST} from './standInApi/page.js';
 import {startStandIns} from './standIns/index.js';
 
 const HOST = '127.0.0.1';
@@ -58,6 +59,7 @@ function printWelcome() {
 Ongi is running at ${publicUrl}/app/
 Its e-mails arrive at ${publicUrl}/dev/mail
 Its pushes are listed at ${publicUrl}/dev/push
+It runs on the stand-in API at http://${STAND_IN_HOST}:${PORT}/app/
 
 Test logins, all with the password "${TEST_PASSWORD}":
 ${logins.join('\n')}

@@ -1,6 +1,6 @@
 export const TEST_PASSWORD = 'warm-stones';
 
-/** `person` is a key in people.js. */
+/** `person` is a key in profiles.js. */
 export const TEST_LOGINS = [
   {
     email: 'traveler@ongi.test',

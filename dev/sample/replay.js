@@ -1,97 +1,11 @@
 // Plays the stories through the server's own writes, with the clock turned
 // back, so that every booking has a history that the rules allow.
-import {timesOf} from '@ongi/rules/bookings/slots';
-import {REASONS} from '@ongi/rules/bookings/vocabulary';
-import {HOUR_MS} from '@ongi/rules/time';
 import {changeBooking, lapseOverdue} from '../../server/bookings/changes.js';
 import {requestBooking} from '../../server/bookings/requests.js';
 import {writeReview} from './reviews.js';
-import {STORIES} from './stories.js';
-import {timingOf} from './timing.js';
+import {storySteps} from './steps.js';
 
-const NEXT_DAY_MS = 18 * HOUR_MS;
-
-const STEPS_OF_OUTCOME = {
-  waiting: ['request'],
-  lapsed: ['request', 'lapse'],
-  declined: ['request', 'decline'],
-  confirmed: ['request', 'confirm'],
-  changingTime: ['request', 'confirm', 'askForAnotherTime'],
-  calledOff: ['request', 'confirm', 'callOff'],
-  missed: ['request', 'confirm', 'recordNoShow'],
-  completed: ['request', 'confirm', 'complete'],
-};
-
-/** Each step is `[instant, services => …]`. */
-function stepsOf(story, turn, world) {
-  const {places, people, now} = world;
-  const {partySize = 1, note, preferences, review} = story;
-  const place = places.find(({ref}) => ref === story.place);
-  const program = place.programs.find(({ref}) => ref === story.program);
-  const guest = people[story.guest];
-  const {staff} = place.desk;
-  const actorId = (people[staff[turn % staff.length]] ?? people.hana).id;
-  const timing = timingOf(story, {place, program, now}, turn);
-  const {options, laterOptions, answeredAt, endsAt} = timing;
-  const request = {
-    programId: program.id,
-    options,
-    partySize,
-    note,
-    preferences,
-  };
-  const suggestedTimes = timesOf(laterOptions).map(({date, slot}) => ({
-    date,
-    slot,
-  }));
-
-  let booking;
-  const change =
-    (action, input = {}) =>
-    async services => {
-      booking = await changeBooking(services, booking, {
-        action,
-        input,
-        actorId,
-      });
-    };
-  const steps = {
-    request: [
-      timing.requestedAt,
-      async services => {
-        booking = await requestBooking(services, guest, request);
-      },
-    ],
-    lapse: [timing.lapsesAt, lapseOverdue],
-    decline: [
-      answeredAt,
-      change('decline', {reason: REASONS.fullyBooked, suggestedTimes}),
-    ],
-    confirm: [answeredAt, change('confirm', timing.time)],
-    askForAnotherTime: [
-      timing.recently,
-      services =>
-        requestBooking(services, guest, {
-          ...request,
-          options: laterOptions,
-          replacesId: booking.id,
-        }),
-    ],
-    callOff: [
-      answeredAt + NEXT_DAY_MS,
-      change('travelerCancel', {reason: REASONS.plansChanged}),
-    ],
-    recordNoShow: [endsAt, change('providerCancel', {reason: REASONS.noShow})],
-    complete: [endsAt, change('complete')],
-    review: [
-      endsAt + NEXT_DAY_MS,
-      services => writeReview(services, world, {guest, booking, review}),
-    ],
-  };
-  return STEPS_OF_OUTCOME[story.outcome]
-    .concat(review ? 'review' : [])
-    .map(name => steps[name]);
-}
+const writes = {requestBooking, changeBooking, lapseOverdue, writeReview};
 
 export async function replayStories({db, settings}, world) {
   // The server's catalog cannot see into this transaction. In this one, the
@@ -107,10 +21,7 @@ export async function replayStories({db, settings}, world) {
     },
     forget() {},
   };
-  const steps = STORIES.flatMap((story, turn) => stepsOf(story, turn, world))
-    .filter(([instant]) => instant <= world.now)
-    .sort(([a], [b]) => a - b);
-  for (const [instant, act] of steps) {
+  for (const [instant, act] of storySteps(world, writes)) {
     await act({db, settings, catalog, clock: {now: () => new Date(instant)}});
   }
 }

@@ -1,0 +1,1 @@
+export const pictureUrlOf = scene => `/app/sample-pictures/${scene}`;
