@@ -7,6 +7,7 @@ import desk from './desk/index.js';
 import feedback from './feedback/index.js';
 import {guardRoutes} from './http/access.js';
 import browserBuild from './http/browserBuild.js';
+import {endConnectionsOnClose} from './http/closing.js';
 import {loggableError, sendError, sendNotFound} from './http/errors.js';
 import {addCommonHeaders} from './http/headers.js';
 import health from './http/health.js';
@@ -23,7 +24,7 @@ import sheets from './sheets/index.js';
 const MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 
-const subjects = [
+export const subjects = [
   health,
   accounts,
   places,
@@ -48,6 +49,8 @@ export async function buildServer({settings, clock, browserBuildDir}) {
     trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // A call that is already on its way in is served too.
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
   await addServices(app, {settings, clock});
@@ -57,6 +60,7 @@ export async function buildServer({settings, clock, browserBuildDir}) {
   readInputWithZod(app);
   addCommonHeaders(app);
   guardRoutes(app);
+  endConnectionsOnClose(app);
 
   app.register(multipart);
   subjects.forEach(subject => app.register(subject));
