@@ -40,6 +40,10 @@ export class Bus extends EventEmitter {
       reconnect();
       return;
     }
+    // It may have been cut in the very packet that answered.
+    if (client !== this.#client) {
+      return;
+    }
     // A connection can die without a word, which only a query reveals.
     this.#timer = setInterval(
       () => client.query('select 1').catch(reconnect),

@@ -4,6 +4,8 @@ import pg from 'pg';
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 12_000;
+// PostgreSQL gives up first, so a connection that we lost keeps nothing locked.
+const ABANDON_AFTER_MS = 10_000;
 // Queries built from optional fields have many shapes; the rest run unprepared.
 const MAX_PREPARED_STATEMENTS = 500;
 
@@ -41,9 +43,20 @@ export class DatabaseUnavailable extends Error {
   }
 }
 
-// SQLSTATE classes: connection, rollback, resources, operator intervention.
+// SQLSTATEs that a new connection cures.
+const OUTAGE_STATES = [
+  '08', // The connection failed
+  '0A000', // A migration outdated a prepared statement
+  '25006', // A failover left this database read-only
+  '25P03', // The transaction was abandoned
+  '40', // It was rolled back, as after a deadlock
+  '53', // Resources ran out
+  '57', // A timeout or an operator stepped in
+];
+
 const isOutage = error =>
-  !(error instanceof pg.DatabaseError) || /^(08|40|53|57)/.test(error.code);
+  !(error instanceof pg.DatabaseError) ||
+  OUTAGE_STATES.some(state => error.code.startsWith(state));
 
 async function fetchRecords(client, {text, values}) {
   try {
@@ -86,6 +99,8 @@ export function openDatabase(databaseUrl) {
   const pool = createPool(databaseUrl, {
     max: POOL_SIZE,
     query_timeout: QUERY_TIMEOUT_MS,
+    statement_timeout: ABANDON_AFTER_MS,
+    idle_in_transaction_session_timeout: ABANDON_AFTER_MS,
     types,
   });
 
