@@ -1,3 +1,4 @@
+import pg from 'pg';
 import {DatabaseUnavailable} from './database/database.js';
 import {SettingsError} from './settings.js';
 
@@ -8,8 +9,14 @@ function adviceFor(error) {
   if (error instanceof DatabaseUnavailable) {
     return `${error.message}. Start PostgreSQL, or set DATABASE_URL to a database that exists.`;
   }
+  if (error instanceof pg.DatabaseError) {
+    return `PostgreSQL refused (${error.message}). Set DATABASE_URL to a database for Ongi alone that its user owns, where pg_trgm is available.`;
+  }
   if (error.code === 'EADDRINUSE') {
     return `Port ${error.port} is taken. Stop what uses it, or set PORT to another.`;
+  }
+  if (['listen', 'getaddrinfo'].includes(error.syscall)) {
+    return `Set HOST and PORT to where this machine may listen (${error.message}).`;
   }
   return error;
 }

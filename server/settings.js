@@ -10,6 +10,21 @@ const secretAdvice = 'a random text of 32 characters or more';
 const databaseAdvice =
   "PostgreSQL's address, like postgres://user:password@host/ongi";
 const portAdvice = 'a port number';
+const senderAdvice = 'the sender of e-mails, like "Ongi <hello@ongi.example>"';
+
+const proxy = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+const proxies = z
+  .string()
+  .refine(
+    list => list.split(',').every(each => proxy.safeParse(each.trim()).success),
+    "the proxies' addresses, like 127.0.0.1,10.0.0.0/8",
+  );
 
 // Each message completes "Set NAME to …".
 const settingsSchema = z.object({
@@ -25,9 +40,7 @@ const settingsSchema = z.object({
     /^smtps?$/,
     "the mail server's address, like smtps://user:password@host",
   ),
-  MAIL_FROM: z.string(
-    'the sender of e-mails, like "Ongi <hello@ongi.example>"',
-  ),
+  MAIL_FROM: z.string(senderAdvice).regex(/\S@\S/, senderAdvice),
   PHOTO_DIR: z.string('the folder that keeps photos'),
   PORT: z.coerce
     .number(portAdvice)
@@ -36,7 +49,7 @@ const settingsSchema = z.object({
     .max(65535, portAdvice)
     .default(3000),
   HOST: z.string().default('127.0.0.1'),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxies.optional(),
   MAP_TILES: z.string().optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'silent, error, warn or info')
