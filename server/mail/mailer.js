@@ -9,6 +9,12 @@ const template = name => readFileSync(new URL(name, import.meta.url), 'utf8');
 const htmlLetter = template('letter.html.mustache');
 const textLetter = template('letter.txt.mustache');
 
+// A mail server that will not relay for us also says so in reply to the address.
+const BLAMES_US = /^53[045]|\b5\.7\.\d|\brelay(ing)?\s|to relay/i;
+
+const blamesAddress = ({command, responseCode, response}) =>
+  command === 'RCPT TO' && responseCode >= 500 && !BLAMES_US.test(response);
+
 export function createMailer({SMTP_URL, MAIL_FROM}) {
   const transport = nodemailer.createTransport({
     url: SMTP_URL,
@@ -38,9 +44,9 @@ export function createMailer({SMTP_URL, MAIL_FROM}) {
           // Keeps out-of-office replies away.
           headers: {'Auto-Submitted': 'auto-generated'},
         });
-      } catch ({code, command, responseCode}) {
-        const addressIsRefused = command === 'RCPT TO' && responseCode >= 500;
-        if (!addressIsRefused) {
+      } catch (error) {
+        if (!blamesAddress(error)) {
+          const {code, responseCode} = error;
           // The mail server's own words would carry the address into logs and jobs.
           throw new Error(`Sending mail failed: ${code} ${responseCode ?? ''}`);
         }
