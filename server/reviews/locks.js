@@ -1,7 +1,7 @@
 import {Refusal, refusals} from '@ongi/rules/refusals';
 import {sql} from '../database/sql.js';
 
-// Writes lock the person, then reviews, then places, so they never deadlock.
+// Writes lock the person, then reviews and their reports, then places, so they never deadlock.
 
 export const lockUser = (tx, userId) =>
   tx.one(sql`select id from users where id = ${userId} for no key update`);
