@@ -14,7 +14,7 @@ export function guardRoutes(app) {
 
   app.addHook('onRoute', route => {
     const access = route.config?.access;
-    if (!(access in ACCESS_RULES)) {
+    if (!Object.hasOwn(ACCESS_RULES, access)) {
       throw new Error(`${route.method} ${route.url} declares no access rule`);
     }
     if (access === 'anyone') {

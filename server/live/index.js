@@ -1,6 +1,7 @@
 import websocket from '@fastify/websocket';
 import {CLOSE_CODES} from '@ongi/rules/live';
 import {findCaller} from '../accounts/sessions.js';
+import {sendNotFound} from '../http/errors.js';
 import {createListeners} from './listeners.js';
 
 const MAX_MESSAGE_BYTES = 512;
@@ -42,11 +43,11 @@ export default async function live(app) {
   }
 
   app.get('/live', {
-    websocket: true,
     // The token comes as the first message, since URLs end up in proxies' logs.
     config: {access: 'anyone'},
     schema: {summary: 'A WebSocket that tells of changes to my bookings'},
-    handler(socket) {
+    handler: sendNotFound,
+    wsHandler(socket) {
       const deadline = setTimeout(() => socket.terminate(), TOKEN_DUE_MS);
       socket.once('close', () => clearTimeout(deadline));
       socket.once('message', accessToken => {
