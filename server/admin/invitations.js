@@ -1,6 +1,5 @@
 import {languageOf} from '@ongi/rules/accounts/roles';
-import {adminRefusals} from '@ongi/rules/admin/refusals';
-import {Refusal} from '@ongi/rules/refusals';
+import {checkInvitee} from '@ongi/rules/admin/invitee';
 import {sql} from '../database/sql.js';
 import {enqueue} from '../jobs/queue.js';
 import {checkPlaceExists} from './editing.js';
@@ -8,17 +7,6 @@ import {appoint} from './people.js';
 import {invitationWords} from './words.js';
 
 export const SEND_INVITATION = 'send_staff_invitation';
-
-function checkInvitee(user, {placeId, confirm}) {
-  const refusal = {
-    curator: adminRefusals.isCurator,
-    staff: user.placeId !== placeId && adminRefusals.worksElsewhere,
-    traveler: !confirm && adminRefusals.isTraveler,
-  }[user.role];
-  if (refusal) {
-    throw new Refusal(refusal);
-  }
-}
 
 /** Inviting somebody to their own place again sends the e-mail again. */
 export const inviteStaff = ({db, clock}, invitation) =>

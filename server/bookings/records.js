@@ -1,4 +1,5 @@
 import {bookingAt} from '@ongi/rules/bookings/states';
+import {placeSummary} from '@ongi/rules/places/views';
 import {found} from '@ongi/rules/refusals';
 import {sql} from '../database/sql.js';
 
@@ -33,21 +34,6 @@ export const findBooking = async (db, id, scope) =>
       sql`select ${bookingColumns} from bookings b where b.id = ${id} and ${scope}`,
     ),
   );
-
-/** Enough of a place to list a booking and to find the door while offline. */
-const placeSummary = place => ({
-  id: place.id,
-  name: place.name,
-  nameKo: place.nameKo,
-  area: place.area,
-  photo: place.photos[0] ?? null,
-  address: place.address,
-  addressKo: place.addressKo,
-  phone: place.phone,
-  nearestStation: place.nearestStation,
-  lat: place.lat,
-  lng: place.lng,
-});
 
 /** A booking as the API gives it. */
 export async function presentBooking({catalog, clock}, {seq, ...booking}) {

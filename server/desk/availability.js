@@ -3,10 +3,11 @@ import {
   checkClosable,
   closableDates,
 } from '@ongi/rules/desk/closings';
+import {scheduleOf} from '@ongi/rules/places/views';
 import {addDays, instantOf, koreaDate} from '@ongi/rules/time';
 import {hasStatus, presentBooking} from '../bookings/records.js';
 import {sql} from '../database/sql.js';
-import {scheduleOf, selectDeskBookings} from './records.js';
+import {selectDeskBookings} from './records.js';
 
 /** A closing reaches into the day before it and the day after. */
 function liveAround({placeId, first, last, now}) {

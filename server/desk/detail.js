@@ -1,10 +1,11 @@
 import {endOf, offerRefusal, timesOf} from '@ongi/rules/bookings/slots';
 import {AROUND_MS, visitsAround} from '@ongi/rules/desk/visits';
+import {scheduleOf} from '@ongi/rules/places/views';
 import {DAY_MS} from '@ongi/rules/time';
 import {withHistory} from '../bookings/history.js';
 import {hasStatus, presentBooking} from '../bookings/records.js';
 import {join, sql} from '../database/sql.js';
-import {findDeskBooking, scheduleOf} from './records.js';
+import {findDeskBooking} from './records.js';
 
 async function confirmedAround(db, request) {
   const times = timesOf(request.options);

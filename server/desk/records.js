@@ -24,12 +24,3 @@ export const findDeskBooking = async (db, id, user) =>
       ${selectDeskBookings}, ${placeHasStaff} as place_has_staff
       from bookings b where b.id = ${id} and ${reachableBy(user)}`),
   );
-
-/** The fields of a place that its slots are worked out from. */
-export const scheduleOf = place => ({
-  hours: place.hours,
-  slotMinutes: place.slotMinutes,
-  closedDates: place.closedDates,
-  closedWeeks: place.closedWeeks,
-  holidayDates: place.holidayDates,
-});
