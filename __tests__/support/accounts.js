@@ -36,14 +36,6 @@ export function accountSteps(server) {
       }),
     isSignedIn: async ({accessToken}) =>
       (await server.call('GET', '/me', {token: accessToken})).status === 200,
-    /** Runs the jobs that failed, without waiting out their pause. */
-    async retryJobs() {
-      await server.db.many(sql`
-        select 1 from graphile_worker.reschedule_jobs(
-          array(select id from graphile_worker.jobs), run_at => now())`);
-      await server.db.many(sql`select pg_notify('jobs:insert', '{"count":9}')`);
-      await server.finishJobs();
-    },
     /** Every row of every table, jobs included, as text. */
     async dumpDatabase() {
       const tables = await server.db.many(sql`

@@ -9,7 +9,7 @@ import {millisOf, MINUTE_MS} from '@ongi/rules/time';
 import {sql} from '../database/sql.js';
 import {enqueue} from '../jobs/queue.js';
 import {addressTakenLetter, codeLetter} from './letters.js';
-import {countingFailures, LIMITS} from './limits.js';
+import {countingFailures, LIMITS, networkOf} from './limits.js';
 import {emailMethod, findMethod} from './methods.js';
 import {findUser} from './users.js';
 
@@ -32,7 +32,7 @@ export async function requestCode(app, ip, wanted) {
     wanted.purpose,
     wanted.address,
   ]);
-  await rateLimits.spend(LIMITS.codesPerIp, ip);
+  await rateLimits.spend(LIMITS.codesPerIp, networkOf(ip));
   const sealed = await keyring.seal(wanted);
   const expiresAt = new Date(millisOf(clock.now()) + CODE_MINUTES * MINUTE_MS);
   await db.transaction(async tx => {

@@ -7,6 +7,7 @@ import {
 } from '@ongi/rules/accounts/schemas';
 import {fieldProblems, invalidFields, Refusal} from '@ongi/rules/refusals';
 import {sql} from '../database/sql.js';
+import {tellOldAddressAfter} from './addressChange.js';
 import {checkCode, requestCode, wrongCode} from './codes.js';
 import {countingFailures, LIMITS} from './limits.js';
 import {claimMethod, emailMethod, saveMethod} from './methods.js';
@@ -78,8 +79,9 @@ export default async function credentialRoutes(app) {
         if (await claimMethod(tx, method)) {
           throw wrongCode();
         }
-        return changeUser(tx, user.id, (_, {methods}) => {
-          if (methods.includes('email')) {
+        return changeUser(tx, user.id, async (_, before) => {
+          if (before.methods.includes('email')) {
+            await tellOldAddressAfter(tx, app.keyring, before);
             return saveMethod(tx, user.id, method);
           }
           if (!passwordHash) {

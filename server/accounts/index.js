@@ -1,5 +1,6 @@
 import cookie from '@fastify/cookie';
 import aboutRoute from './aboutRoute.js';
+import {TELL_OLD_ADDRESS, tellOldAddress} from './addressChange.js';
 import appleNoticeRoute from './appleNoticeRoute.js';
 import {dropExpiredCodes, MAIL_CODE, mailCode} from './codes.js';
 import credentialRoutes from './credentialRoutes.js';
@@ -27,6 +28,7 @@ export default async function accounts(app) {
   // Somebody is waiting for a code, so it does not queue behind booking mail.
   const lane = 'accounts';
   app.jobs.define(MAIL_CODE, payload => mailCode(app, payload), {lane});
+  app.jobs.define(TELL_OLD_ADDRESS, old => tellOldAddress(app, old), {lane});
   app.jobs.define(REVOKE_LINK, payload => revokeLink(app, payload), {lane});
 
   app.sweeps.add(() => endIdleSessions(app));

@@ -7,6 +7,12 @@ export const codeLetter = (language, purpose, code) => ({
   footnote: words[language].codeFootnote,
 });
 
+export const addressChangedLetter = (language, {PUBLIC_URL}) => ({
+  ...words[language].addressChanged,
+  language,
+  action: {label: words[language].getSupport, url: `${PUBLIC_URL}/app/support`},
+});
+
 export function addressTakenLetter(language, {PUBLIC_URL}, email) {
   const query = new URLSearchParams({email, lang: language});
   return {

@@ -1,4 +1,5 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@ongi/rules/time';
+import ipaddr from 'ipaddr.js';
 
 const limit = (name, max, windowMs) => ({name, max, windowMs});
 
@@ -13,15 +14,24 @@ export const LIMITS = {
   codesPerIp: limit('codes/ip', 500, HOUR_MS),
 };
 
+/** What counts as one IP address. An IPv6 subscriber has a whole /64 to pick from. */
+export function networkOf(ip) {
+  if (!ipaddr.isValid(ip)) {
+    return ip;
+  }
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}
+
 /**
  * Runs `attempt`, which throws when it fails, within the limits on failures.
  * A try is counted first and given back after, or parallel tries would all pass.
  */
 export async function countingFailures({rateLimits}, {ip, account}, attempt) {
+  const network = networkOf(ip);
   const counts = [
-    account && [LIMITS.failuresPerAccountAndIp, [account, ip]],
+    account && [LIMITS.failuresPerAccountAndIp, [account, network]],
     account && [LIMITS.failuresPerAccount, account],
-    [LIMITS.failuresPerIp, ip],
+    [LIMITS.failuresPerIp, network],
   ].filter(Boolean);
   const giveBack = () =>
     Promise.all(counts.map(count => rateLimits.refund(...count)));

@@ -35,6 +35,16 @@ export const words = {
         'If it was not you, there is nothing to do. Your account has not changed.',
     },
     setPassword: 'Set a new password',
+    addressChanged: {
+      subject: 'Your Ongi e-mail address was changed',
+      heading: 'Your account has a new address',
+      paragraphs: [
+        'This address no longer signs in to Ongi, and gets no more e-mails about bookings.',
+      ],
+      footnote:
+        'If you made this change, there is nothing to do. If not, contact us at once.',
+    },
+    getSupport: 'Contact support',
   },
   ko: {
     codes: {
@@ -62,5 +72,15 @@ export const words = {
         '본인이 요청하지 않았다면 따로 하실 일은 없습니다. 계정은 변경되지 않았습니다.',
     },
     setPassword: '새 비밀번호 설정',
+    addressChanged: {
+      subject: 'Ongi 이메일 주소가 변경되었습니다',
+      heading: '계정의 이메일 주소가 변경되었습니다',
+      paragraphs: [
+        '이제 이 주소로는 Ongi에 로그인할 수 없으며, 예약 메일도 발송되지 않습니다.',
+      ],
+      footnote:
+        '직접 변경하셨다면 따로 하실 일은 없습니다. 아니라면 즉시 문의해 주세요.',
+    },
+    getSupport: '문의하기',
   },
 };

@@ -8,11 +8,11 @@ import sharp from 'sharp';
 import {sql} from '../../../server/database/sql.js';
 import {storePhoto} from '../../../server/photos/store.js';
 import {accountSteps} from '../../support/accounts.js';
+import {retryNow} from '../../support/jobs.js';
 import {serverForThisFile} from '../../support/testServer.js';
 
 const server = await serverForThisFile();
-const {dumpDatabase, isSignedIn, lastMailTo, link, post, retryJobs} =
-  accountSteps(server);
+const {dumpDatabase, isSignedIn, lastMailTo, link, post} = accountSteps(server);
 
 const leave = user => server.call('DELETE', '/me', {as: user});
 const on = day => ({options: [{date: `2027-03-${day}`, slots: ['11:00']}]});
@@ -188,7 +188,7 @@ test("a provider's outage does not hold a deletion up, and its link is revoked l
   await server.finishJobs();
   logins.setOutage(false);
   assert.deepEqual(revokedAt(), []);
-  await retryJobs();
+  await retryNow(server);
   assert.deepEqual(revokedAt(), PROVIDERS);
 });
 

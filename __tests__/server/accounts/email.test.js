@@ -8,12 +8,13 @@ import {
   otherCodeThan,
   PASSWORD,
 } from '../../support/accounts.js';
+import {retryNow} from '../../support/jobs.js';
 import {serverForThisFile} from '../../support/testServer.js';
 
 const server = await serverForThisFile({
   environment: {TRUST_PROXY: '127.0.0.1'},
 });
-const {askForCode, dumpDatabase, isSignedIn, lastMailTo, post, retryJobs} =
+const {askForCode, dumpDatabase, isSignedIn, lastMailTo, post} =
   accountSteps(server);
 
 const from = ip => ({headers: {'x-forwarded-for': ip}});
@@ -133,7 +134,7 @@ test('a code waits out a mail outage, with no address readable meanwhile', async
   assert.ok(!(await dumpDatabase()).includes('patient@'));
 
   server.standIns.mail.down = false;
-  await retryJobs();
+  await retryNow(server);
   const code = codeIn(await lastMailTo('patient@ongi.test'));
   assert.doesNotMatch(await dumpDatabase(), new RegExp(`[^\\w.]${code}\\W`));
   assert.equal((await verify('patient@ongi.test', code)).status, 200);
@@ -216,6 +217,15 @@ test('guesses from many networks stop at the limit of the account', async () => 
     post('/auth/login', guess, from(`203.0.113.${index}`)),
   );
   assert.deepEqual(statusesOf(replies), [...Array(60).fill(401), 429]);
+});
+
+test('the addresses of one IPv6 network share their limit', async () => {
+  const guessFrom = ip =>
+    post('/auth/login', {email: 'six@ongi.test', password: 'guess'}, from(ip));
+  await times(10, index => guessFrom(`2001:db8:0:1::${index}`));
+  assert.equal((await guessFrom('2001:db8:0:1:a:b:c:d')).status, 429);
+  assert.equal((await guessFrom('2001:db8:0:2::1')).status, 401);
+  assert.equal((await guessFrom('unknown')).status, 401);
 });
 
 test('bad input is refused with each field named', async () => {

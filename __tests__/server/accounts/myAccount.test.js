@@ -5,7 +5,7 @@ import {accountSteps, PASSWORD} from '../../support/accounts.js';
 import {serverForThisFile} from '../../support/testServer.js';
 
 const server = await serverForThisFile();
-const {askForCode, isSignedIn, link, post, proofOf, signInWith} =
+const {askForCode, lastMailTo, isSignedIn, link, post, proofOf, signInWith} =
   accountSteps(server);
 
 const put = (path, user, body) => server.call('PUT', path, {as: user, body});
@@ -169,7 +169,7 @@ test('a new password ends every sign-in but this one', async () => {
   assert.equal((await logIn(user.email, ' spaces count ')).status, 200);
 });
 
-test("a new address takes over by its asker's code, and the old one loses its reset", async () => {
+test("a new address takes over by its asker's code, and the old one is told and loses its reset", async () => {
   const user = await server.addUser({password: PASSWORD});
   const email = 'moved@ongi.test';
   const resetCode = await askForCode('/auth/forgot', user.email);
@@ -182,6 +182,7 @@ test("a new address takes over by its asker's code, and the old one loses its re
   assert.equal((await put('/me/email', user, {email, code})).body.email, email);
   assert.equal((await logIn(email)).body.user.id, user.id);
   assert.equal((await logIn(user.email)).status, 401);
+  assert.match((await lastMailTo(user.email)).subject, /address was changed/);
   assert.equal(
     (
       await post('/auth/reset', {

@@ -4,20 +4,13 @@ import {PROVIDER_NAMES} from '@ongi/rules/accounts/methods';
 import {HOUR_MS} from '@ongi/rules/time';
 import {createProviders} from '../../../server/accounts/providers/index.js';
 import {accountSteps} from '../../support/accounts.js';
+import {retryNow} from '../../support/jobs.js';
 import {serverForThisFile} from '../../support/testServer.js';
 
 const server = await serverForThisFile({environment: {LOG_LEVEL: 'silent'}});
 const {apple, kakao, naver, setOutage} = server.standIns.logins;
-const {
-  dumpDatabase,
-  isSignedIn,
-  lastMailTo,
-  link,
-  post,
-  proofOf,
-  retryJobs,
-  signInWith,
-} = accountSteps(server);
+const {dumpDatabase, isSignedIn, lastMailTo, link, post, proofOf, signInWith} =
+  accountSteps(server);
 
 const forAnotherApp = {
   apple: {audience: 'com.example.other'},
@@ -243,7 +236,7 @@ test('a late revocation spares an account that was linked again, and no token is
   assert.ok(!(await dumpDatabase()).includes(proof.refreshToken));
 
   await link(user, 'naver', {account: 'back'});
-  await retryJobs();
+  await retryNow(server);
   assert.ok(!naver.revoked.includes('back'));
 });
 

@@ -7,8 +7,9 @@ import {enqueue} from '../../../server/jobs/queue.js';
 import {openPushServices} from '../../../server/notifications/push/services.js';
 import {readSettings} from '../../../server/settings.js';
 import {eventually} from '../../support/eventually.js';
+import {retryNow} from '../../support/jobs.js';
 import {serverForThisFile} from '../../support/testServer.js';
-import {addPhone, addSceneWithPhones, retryNow} from './helpers.js';
+import {addPhone, addSceneWithPhones} from './helpers.js';
 
 const server = await serverForThisFile();
 const {mail, push} = server.standIns;

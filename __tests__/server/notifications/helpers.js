@@ -1,6 +1,5 @@
 import {randomBytes} from 'node:crypto';
 import {buildServer} from '../../../server/buildServer.js';
-import {sql} from '../../../server/database/sql.js';
 
 /** Signs `user` in on a phone that takes pushes. */
 export async function addPhone(
@@ -49,14 +48,6 @@ export async function addSceneWithPhones(server, fields) {
         }),
       ),
   };
-}
-
-/** Skips the pauses of the jobs that wait for another try. */
-export async function retryNow(server) {
-  await server.db.many(sql`
-    select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now()),
-      pg_notify('jobs:insert', '')`);
-  await server.finishJobs();
 }
 
 /** Another server on the same database, for the length of test `t`. */

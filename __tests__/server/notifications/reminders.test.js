@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {retryNow} from '../../support/jobs.js';
 import {serverForThisFile} from '../../support/testServer.js';
-import {addSceneWithPhones, addSecondServer, retryNow} from './helpers.js';
+import {addSceneWithPhones, addSecondServer} from './helpers.js';
 
 const server = await serverForThisFile();
 const addScene = fields => addSceneWithPhones(server, fields);
