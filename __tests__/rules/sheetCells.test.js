@@ -103,6 +103,14 @@ test('closing days are read in English and Korean', () => {
   }
 });
 
+test('dates are read when the year comes first or the month is named', () => {
+  const closedDates = '2027. 5. 1; 2027년 5월 2일; 3-May-2027; May 4th, 2027';
+  assert.deepEqual(
+    planned({closedDates}).record.closedDates,
+    [1, 2, 3, 4].map(day => `2027-05-0${day}`),
+  );
+});
+
 test('a schedule that is ambiguous or partly understood is flagged and left out', () => {
   const unclearHours = [
     '9-6',

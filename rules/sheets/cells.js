@@ -44,8 +44,8 @@ export function readDuration(text) {
 }
 
 export const readDegrees = text =>
-  /^[+-]?\d{1,3}([.,]\d+)?°?$/.test(text)
-    ? parseFloat(text.replace(',', '.'))
+  /^[+-]?\d{1,3}([.,]\d+)?°?$/.test(plain(text))
+    ? parseFloat(plain(text).replace(',', '.'))
     : unclear(cellProblems.degrees);
 
 export const readPoint = text =>

@@ -3,7 +3,9 @@
 //   T times       D weekday      S several weekdays   A all days
 //   N nth week    E "every"      H holidays           Y date
 //   C "closed"    L "closed:"    Z never closed       / a break
+import moment from 'moment';
 import {LAST_WEEK} from '../places/vocabulary.js';
+import {fieldProblems} from '../refusals.js';
 import {WEEKDAYS} from '../time.js';
 import {cellProblems, unclear} from './refusals.js';
 import {readTimeSpan, TIME_SPAN} from './timeSpan.js';
@@ -36,7 +38,30 @@ const nth = (week, english, korean) => [
 const OPEN_LABEL = '(?:영업|운영|이용) ?시간';
 const CLOSED_LABEL = '(?:정기 ?)?휴 ?무(?: ?일)? ?:|(?:정기 ?)?휴일 ?:';
 
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
+const DAY_OF_MONTH = '(\\d\\d?)(?:st|nd|rd|th)?';
+
+const spelledDate = (year, month, day) =>
+  moment
+    .utc(`${year} ${month.slice(0, 3)} ${day}`, 'YYYY MMM D', 'en')
+    .format('YYYY-MM-DD');
+
 const TOKENS = [
+  [
+    'Y',
+    `${DAY_OF_MONTH}[ -](${MONTH}),?[ -](20\\d\\d)`,
+    ([, day, month, year]) => spelledDate(year, month, day),
+  ],
+  [
+    'Y',
+    `(${MONTH}) ${DAY_OF_MONTH},? (20\\d\\d)`,
+    ([, month, day, year]) => spelledDate(year, month, day),
+  ],
+  [
+    'Y',
+    '\\d\\d?([-./])\\d\\d?\\1(?:20)?\\d\\d\\b',
+    () => unclear(fieldProblems.notADate),
+  ],
   [
     'Y',
     '(20\\d\\d) ?[-./년] ?(\\d\\d?) ?[-./월] ?(\\d\\d?)(?!\\d)일?',

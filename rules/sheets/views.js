@@ -47,3 +47,15 @@ export const withCategory = (mapping, word, category) => ({
     {word, category},
   ],
 });
+
+/** The column choices made for one file, moved to where another has the same headers. */
+export const carriedColumns = (chosen, from, to) =>
+  Object.fromEntries(
+    from
+      .filter(({letter, header}) => header && letter in chosen)
+      .map(({letter, header}) => [
+        to.find(other => other.header === header)?.letter,
+        chosen[letter],
+      ])
+      .filter(([letter]) => letter),
+  );

@@ -9,7 +9,7 @@ import {sql} from '../database/sql.js';
 import {countAffectedBookings} from './affected.js';
 import {loadById, loadIdentities, saveRows} from './records.js';
 
-// Other calls are answered between batches.
+// Bounds the records and bookings that are in memory at once.
 const BATCH_ROWS = 250;
 
 function presentProblem({field, ...problem}, line, columns) {
@@ -48,9 +48,8 @@ async function goThrough(db, sheet, {now, saves}) {
   }
   matchRows(kind, rows, await loadIdentities(db, kind));
 
-  const defaults = {
-    category: categories.find(({word}) => word === '')?.category,
-  };
+  const category = categories.find(({word}) => word === '')?.category;
+  const defaults = category && {category};
   const digest = createHash('sha256');
   const presented = [];
   for (let start = 0; start < rows.length; start += BATCH_ROWS) {
@@ -75,23 +74,21 @@ async function goThrough(db, sheet, {now, saves}) {
 }
 
 /** What saving a sheet would do. `plan` is a digest of that. */
-export const previewSheet = ({db, clock}, sheet) =>
-  goThrough(db, sheet, {now: clock.now(), saves: false});
+export const previewSheet = (db, sheet, {now}) =>
+  goThrough(db, sheet, {now, saves: false});
 
 /** Saves all rows that are not refused, or none. Given a preview's `plan`, it does only that. */
-export async function saveSheet({db, clock, catalog}, sheet, plan) {
-  const saved = await db
+export function saveSheet(db, sheet, {now, plan}) {
+  return db
     .transaction(async tx => {
       await tx.many(
         sql`select pg_advisory_xact_lock(hashtextextended('an import is saved', 0))`,
       );
-      const done = await goThrough(tx, sheet, {now: clock.now(), saves: true});
+      const done = await goThrough(tx, sheet, {now, saves: true});
       if (plan && plan !== done.plan) {
         throw new Refusal(sheetRefusals.stalePreview);
       }
       return done;
     })
     .catch(explainTakenRef);
-  catalog.forget();
-  return saved;
 }

@@ -5,9 +5,7 @@ import {
   sheetFileName,
 } from '@ongi/rules/sheets/vocabulary';
 import {createTurns} from '@ongi/rules/turns';
-import {previewSheet, saveSheet} from './importing.js';
-import {inFileProcess} from './inFileProcess.js';
-import {loadForExport} from './records.js';
+import {inSheetProcess} from './inSheetProcess.js';
 import {receiveSheet} from './upload.js';
 
 const config = {access: 'curator'};
@@ -22,17 +20,20 @@ const downloadQuery = z.object({
 });
 
 export default async function sheets(app) {
-  // Uploads wait on disk, and one sheet at a time is in memory.
+  const {settings, clock, catalog} = app;
+  // Uploads wait on disk, and one process runs at a time.
   const inTurn = createTurns();
+  const run = (task, input) =>
+    inTurn(() =>
+      inSheetProcess({task, input, databaseUrl: settings.DATABASE_URL}),
+    );
 
-  function addDownload({content, kind, summary, load}) {
+  function addDownload(content, kind, summary) {
     app.get(`/admin/${content}/${kind}`, {
       config,
       schema: {summary, querystring: downloadQuery},
       async handler({query: {format}}, reply) {
-        const file = await inTurn(async () =>
-          inFileProcess(content, {kind, format, records: await load?.()}),
-        );
+        const file = await run(content, {kind, format});
         const name = sheetFileName({content, kind, format});
         reply
           .type(SHEET_TYPES[format])
@@ -50,30 +51,31 @@ export default async function sheets(app) {
         consumes: ['multipart/form-data'],
         querystring: importQuery,
       },
-      async handler(request) {
-        const {dryRun, plan} = request.query;
+      async handler(request, reply) {
+        const {query} = request;
         const upload = await receiveSheet(request, kind);
-        return inTurn(async () => {
-          const sheet = {
-            kind,
-            ...(await inFileProcess('read', {kind, ...upload})),
-          };
-          return dryRun
-            ? previewSheet(app, sheet)
-            : saveSheet(app, sheet, plan);
+        const json = await run('import', {
+          kind,
+          now: clock.now(),
+          ...upload,
+          ...query,
         });
+        if (!query.dryRun) {
+          catalog.forget();
+        }
+        reply.type('application/json; charset=utf-8');
+        return json;
       },
     });
-    addDownload({
-      content: 'export',
+    addDownload(
+      'export',
       kind,
-      summary: `All ${kind} as a sheet that imports back unchanged`,
-      load: () => loadForExport(app.db, kind),
-    });
-    addDownload({
-      content: 'template',
+      `All ${kind} as a sheet that imports back unchanged`,
+    );
+    addDownload(
+      'template',
       kind,
-      summary: `A sheet of ${kind} to fill in, with one example row`,
-    });
+      `A sheet of ${kind} to fill in, with one example row`,
+    );
   }
 }

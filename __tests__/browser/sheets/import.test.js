@@ -57,6 +57,9 @@ test('a curator maps a Korean sheet, sees its problems and saves the rest', asyn
   await see(page, 'Line 3, column C (안내): 9시~6시');
   await assertAccessible(page);
 
+  await choose(page, sheet.replace(/^(?=.)/gm, ','), 'Change the file');
+  await see(page, 'Line 3, column D (안내): 9시~6시');
+
   await page.context().setOffline(true);
   await tap(page, 'Save 2 rows');
   await see(page, "You're offline – try again");

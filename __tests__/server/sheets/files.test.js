@@ -69,6 +69,27 @@ test('a workbook is read from the worksheet that has our headers, with typed cel
   );
 });
 
+test('a formula that failed is flagged, not read as blank', async () => {
+  const parts = unzipSync(
+    await writeWorkbook([
+      ['name', 'area'],
+      ['Kiln', 7],
+    ]).toBuffer(),
+  );
+  const xml = strFromU8(parts[WORKSHEET]).replace(
+    /<c r="B2".*?<\/c>/,
+    '<c r="B2" t="e"><f>NA()</f><v>#N/A</v></c>',
+  );
+  const {rows} = await preview(
+    'places',
+    zipSync({...parts, [WORKSHEET]: strToU8(xml)}),
+  );
+  assert.deepEqual(
+    [rows[0].record, rows[0].problems[0].value],
+    [{name: 'Kiln'}, '#N/A'],
+  );
+});
+
 test('the templates import cleanly', async () => {
   for (const [kind, format] of [
     ['places', 'xlsx'],

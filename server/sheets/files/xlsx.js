@@ -14,6 +14,15 @@ import writeWorkbook from 'write-excel-file/node';
 const MAX_UNPACKED_BYTES = 48 * 1024 * 1024;
 const COLUMN_WIDTH = 22;
 
+// The reader gives #N/A and its like as blank cells, which would clear their fields.
+const withErrorsAsText = xml =>
+  Buffer.from(
+    Buffer.from(xml.buffer, xml.byteOffset, xml.length)
+      .toString('latin1')
+      .replace(/(<(?:\w+:)?c [^<>]*\bt=)"e"/g, '$1"str"'),
+    'latin1',
+  );
+
 /**
  * The workbook without compression or pictures. Each part is cut off at the size
  * that it declares, so a false size cannot get past the limit.
@@ -30,6 +39,9 @@ function unpacked(bytes) {
       return isNeeded;
     },
   });
+  for (const [name, xml] of Object.entries(parts)) {
+    parts[name] = withErrorsAsText(xml);
+  }
   return zipSync(parts, {level: 0});
 }
 

@@ -1,5 +1,6 @@
 import {MAX_SHEET_BYTES} from '@ongi/rules/sheets/limits';
 import {sheetRefusals} from '@ongi/rules/sheets/refusals';
+import {carriedColumns} from '@ongi/rules/sheets/views';
 import {useRef, useState} from 'react';
 import {useDevice} from '../../device/context.js';
 import {
@@ -25,7 +26,7 @@ export function useSheetImport() {
     wanted.current = sheet;
     change({busy: 'reading', mapping: sheet.mapping, problem});
     if (isUnderWay) {
-      return;
+      return null;
     }
     try {
       let sent, result;
@@ -34,6 +35,7 @@ export function useSheetImport() {
         result = await previewSheet(sent).unwrap();
       }
       change({busy: null, sheet: sent, result, isSaved: false});
+      return result;
     } catch (refusal) {
       setState(current => ({
         ...current,
@@ -41,8 +43,24 @@ export function useSheetImport() {
         mapping: current.sheet?.mapping,
         problem: refusal,
       }));
+      return null;
+    } finally {
+      wanted.current = null;
     }
-    wanted.current = null;
+  }
+
+  // A corrected file keeps the choices made for the last, even if its columns moved.
+  async function open(file) {
+    const {categories, columns: chosen} = state.mapping ?? {};
+    const result = await preview({...file, mapping: {categories}});
+    if (result && chosen) {
+      const columns = carriedColumns(
+        chosen,
+        state.result.columns,
+        result.columns,
+      );
+      await preview({...file, mapping: {categories, columns}});
+    }
   }
 
   async function choose(kind) {
@@ -50,12 +68,7 @@ export function useSheetImport() {
     if (picked?.size > MAX_SHEET_BYTES) {
       change({problem: sheetRefusals.tooManyBytes});
     } else if (picked) {
-      // A corrected file uses the same words, but its columns may have moved.
-      await preview({
-        ...picked,
-        kind,
-        mapping: {categories: state.mapping?.categories},
-      });
+      await open({...picked, kind});
     }
   }
 

@@ -7,13 +7,12 @@ const MAX_HEAP_MEGABYTES = 256;
 const TIME_LIMIT_MS = 14_000;
 
 /**
- * Reads or writes a spreadsheet in a process of its own. A thread would not do:
- * one large allocation past its heap limit ends the whole server.
+ * Does a task of sheetProcess.js, so that no row enters the server's own memory. A
+ * thread would not do: one large allocation past its heap limit can end the server.
  */
-export function inFileProcess(task, input) {
-  const child = fork(new URL('files/process.js', import.meta.url), {
+export function inSheetProcess(message) {
+  const child = fork(new URL('sheetProcess.js', import.meta.url), {
     execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
-    env: {},
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     timeout: TIME_LIMIT_MS,
@@ -27,11 +26,11 @@ export function inFileProcess(task, input) {
           : new Error(`The spreadsheet process ended with code ${code}`),
       ),
     );
-    child.once('message', ({result, refusal, error}) =>
-      result
-        ? resolve(result)
+    child.once('message', ({bytes, refusal, error}) =>
+      bytes
+        ? resolve(bytes)
         : reject(error ?? new Refusal(refusal, refusal.details)),
     );
-    child.send({task, input});
-  }).finally(() => child.kill());
+    child.send(message);
+  });
 }
