@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, FlatList, StyleSheet} from 'react-native';
+import {ActivityIndicator, FlatList, Platform, StyleSheet} from 'react-native';
 import {palette, space} from '../theme.js';
 import {Loaded} from './Loaded.jsx';
 import {RowsSkeleton} from './skeleton/Skeleton.jsx';
@@ -20,6 +20,8 @@ export function LazyList({onRefresh, empty, ...props}) {
       onRefresh={onRefresh && refresh}
       ListEmptyComponent={empty}
       keyboardShouldPersistTaps="handled"
+      // A browser would take any scroll for a drag, also one that typing causes.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
       windowSize={5}

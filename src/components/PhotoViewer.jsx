@@ -15,7 +15,7 @@ const STEP_OF_KEY = {ArrowLeft: -1, ArrowRight: 1};
 /** Photos on the whole screen, open while it is mounted. */
 export function PhotoViewer({photos, startAt = 0, onClose}) {
   const {t} = useTranslation();
-  const {top, bottom} = useSafeAreaInsets();
+  const {top, bottom, left, right} = useSafeAreaInsets();
   const [index, setIndex] = useState(startAt);
   const position = {number: index + 1, total: photos.length};
   useAnnouncement(t('discover.photos.photo', position));
@@ -39,7 +39,14 @@ export function PhotoViewer({photos, startAt = 0, onClose}) {
       <View
         onKeyDown={stepByKey}
         onAccessibilityEscape={onClose}
-        style={[styles.viewer, {paddingTop: top, paddingBottom: bottom}]}>
+        style={[
+          styles.viewer,
+          {
+            paddingTop: top,
+            paddingBottom: bottom,
+            paddingHorizontal: Math.max(left, right),
+          },
+        ]}>
         <Inline spread style={styles.header}>
           <Text variant="subtitle" color="page" aria-live="polite">
             {t('discover.photos.position', position)}

@@ -1,13 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Animated,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Animated, Modal, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDevice} from '../device/context.js';
 import {column, palette, radius, space} from '../theme.js';
@@ -23,6 +17,8 @@ const RISE = {inputRange: [0, 1], outputRange: [80, 0]};
 function Panel({title, onClose, footer, list, children}) {
   const {t, i18n} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  const {ScrollView} = useDevice().keyboard;
+  const [footerHeight, setFooterHeight] = useState(0);
   const translateY = useProgress(RISE_MS).interpolate(RISE);
   return (
     <Animated.View
@@ -44,12 +40,20 @@ function Panel({title, onClose, footer, list, children}) {
         <Button kind="link" label={t('common.close')} onPress={onClose} />
       </Inline>
       {list ?? (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          bottomOffset={footerHeight + bottom + space.gutter}>
           <Stack padded>{children}</Stack>
         </ScrollView>
       )}
       {footer && (
-        <Stack gap="sm" style={styles.footer}>
+        <Stack
+          gap="sm"
+          onLayout={({nativeEvent}) =>
+            setFooterHeight(nativeEvent.layout.height)
+          }
+          style={styles.footer}>
           {footer}
         </Stack>
       )}

@@ -1,6 +1,9 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {palette, textStyles, weights} from '../theme.js';
 
+// iOS goes past 3, where a pinned bar would fill the screen.
+export const MAX_TEXT_SCALE = 2;
+
 const colorOfVariant = {prose: 'prose', caption: 'caption', eyebrow: 'eyebrow'};
 
 /** `variant`, `weight` and `color` are names from the theme; `heading` is a level. */
@@ -16,6 +19,7 @@ export function Text({
 }) {
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...(heading && {role: 'heading', 'aria-level': heading})}
       {...props}
       style={[

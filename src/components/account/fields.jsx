@@ -7,7 +7,7 @@ const onEnter = (form, next) =>
   next
     ? {
         enterKeyHint: 'next',
-        blurOnSubmit: false,
+        submitBehavior: 'submit',
         onSubmitEditing: () => form.setFocus(next),
       }
     : {

@@ -7,7 +7,7 @@ import {palette, radius, size, space, textStyles} from '../../theme.js';
 import {Icon} from '../Icon.jsx';
 import {IconButton} from '../IconButton.jsx';
 import {Inline, Stack} from '../Layout.jsx';
-import {Text} from '../Text.jsx';
+import {MAX_TEXT_SCALE, Text} from '../Text.jsx';
 import {useAnnouncement} from '../useAnnouncement.js';
 
 /** The bordered box alone. Give it an `aria-label`. */
@@ -24,6 +24,7 @@ export function InputBox({icon, trailing, invalid, onBlur, style, ...props}) {
       ]}>
       {icon && <Icon name={icon} color="caption" style={styles.icon} />}
       <TextInput
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         {...props}
         aria-invalid={invalid}
         placeholderTextColor={palette.caption}
@@ -133,6 +134,9 @@ export function SearchField({label, value, onChangeText, ...props}) {
   );
 }
 
+// On iOS a line height pushes a single line of input off centre.
+const {lineHeight, ...inputText} = textStyles.large;
+
 const styles = StyleSheet.create({
   box: {
     minHeight: size.button,
@@ -150,13 +154,14 @@ const styles = StyleSheet.create({
   invalid: {borderColor: palette.danger, outlineColor: palette.danger},
   icon: {marginLeft: space.md},
   input: {
-    ...textStyles.large,
+    ...inputText,
     flex: 1,
+    alignSelf: 'stretch',
     minWidth: 0,
     padding: space.md,
     color: palette.heading,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: {minHeight: 112, textAlignVertical: 'top'},
+  multiline: {minHeight: 112, lineHeight, textAlignVertical: 'top'},
 });

@@ -28,6 +28,7 @@ export function Skeleton({children}) {
   }, []);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={styles.skeleton}>

@@ -1,4 +1,4 @@
-const OPTIONS = {maximumAge: 300_000, timeout: 15_000};
+import {readPosition} from '../readPosition.js';
 
 export const location = {
   async current({ask}) {
@@ -6,12 +6,6 @@ export const location = {
     if (state !== 'granted' && !ask) {
       return null;
     }
-    return new Promise(resolve =>
-      navigator.geolocation.getCurrentPosition(
-        ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude}),
-        () => resolve(null),
-        OPTIONS,
-      ),
-    );
+    return readPosition(navigator.geolocation);
   },
 };

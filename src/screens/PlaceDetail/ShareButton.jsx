@@ -4,7 +4,7 @@ import {useServerUrl} from '../../components/serverUrl.js';
 import {useToast} from '../../components/Toast.jsx';
 import {useDevice} from '../../device/context.js';
 
-/** The link opens the place in the app where that is installed, and else in a browser. */
+/** The link opens the place in a browser, so its reader needs no app. */
 export function ShareButton({place}) {
   const {t} = useTranslation();
   const device = useDevice();

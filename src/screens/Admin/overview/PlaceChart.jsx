@@ -21,6 +21,7 @@ function Bar({measure, place, places}) {
   return (
     <Inline>
       <Meter
+        accessible
         role="img"
         aria-label={t(`admin.overview.measures.${measure}`)}
         share={place[measure] / fullScaleOf(measure, places)}
