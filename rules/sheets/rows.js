@@ -95,19 +95,30 @@ function readCell(field, cell, sheet) {
     : value;
 }
 
+/** Cells repeat down a column, so each distinct one is read once. */
+function columnReader({field, index}, sheet) {
+  const known = new Map();
+  function read(cell) {
+    if (!known.has(cell)) {
+      known.set(cell, readCell(field, cell, sheet));
+    }
+    return known.get(cell);
+  }
+  return {field, index, read, report: READERS[field]?.isVital ? refuse : flag};
+}
+
 /**
  * One row's values as a `record`. `hours` and `closed` stay beside it, as their
  * meaning depends on the place that the row turns out to be.
  */
-export function readRow({line, cells}, sheet) {
+function readRow({line, cells}, readers, width) {
   const row = {line, problems: []};
   const values = {};
-  for (const {field, index} of sheet.columns) {
+  for (const {field, index, read, report} of readers) {
     const cell = cells[index];
-    if (field && cell !== undefined) {
-      const report = READERS[field]?.isVital ? refuse : flag;
+    if (cell !== undefined) {
       const value = flagging(
-        () => readCell(field, cell, sheet),
+        () => read(cell),
         message => report(row, field, message, cell),
       );
       if (value !== undefined) {
@@ -116,7 +127,7 @@ export function readRow({line, cells}, sheet) {
       }
     }
   }
-  if (cells.slice(sheet.width).some(Boolean)) {
+  if (cells.slice(width).some(Boolean)) {
     refuse(row, null, rowProblems.extraCells);
   }
   READ_TOGETHER.filter(group =>
@@ -126,5 +137,12 @@ export function readRow({line, cells}, sheet) {
     .forEach(field => delete values[field]);
 
   const {hours, closed, coordinates, ...record} = values;
-  return {...row, hours, closed, record: {...record, ...coordinates}};
+  return {...row, hours, closed, record: Object.assign(record, coordinates)};
+}
+
+export function readRows(rows, sheet) {
+  const readers = sheet.columns
+    .filter(({field}) => field)
+    .map(column => columnReader(column, sheet));
+  return rows.map(row => readRow(row, readers, sheet.width));
 }

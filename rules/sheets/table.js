@@ -10,7 +10,7 @@ import {
   MAX_SHEET_ROWS,
 } from './limits.js';
 import {sheetRefusals} from './refusals.js';
-import {readRow} from './rows.js';
+import {readRows} from './rows.js';
 import {CATEGORY_WORDS, dictionary, wordKey} from './words.js';
 
 const knownCategory = dictionary(CATEGORIES, CATEGORY_WORDS);
@@ -66,6 +66,6 @@ export function readTable(kind, allRows, mapping) {
     headerLine: header.line,
     columns: sheet.columns.map(({index, ...column}) => column),
     categories: kind === 'places' ? foreignCategories(rows, sheet) : [],
-    rows: rows.map(row => readRow(row, sheet)),
+    rows: readRows(rows, sheet),
   };
 }

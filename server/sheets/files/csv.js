@@ -62,7 +62,7 @@ function parse(text, delimiter, maxRows) {
 }
 
 /** The file's one table, if it holds anything. */
-export function readCsv(bytes, kind) {
+export function read(bytes, kind) {
   const encoding = encodingOf(bytes);
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) {
@@ -90,7 +90,7 @@ export function readCsv(bytes, kind) {
   return [{name: null, rows}];
 }
 
-export function writeCsv(rows) {
+export function write(rows) {
   const cells = rows.map(row =>
     row.map(value => cellOfText(`${value}`, 'csv')),
   );

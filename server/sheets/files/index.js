@@ -2,17 +2,19 @@ import {readFile} from 'node:fs/promises';
 import {likeliestTable} from '@ongi/rules/sheets/header';
 import {badFile, fileProblems} from '@ongi/rules/sheets/refusals';
 import {readTable} from '@ongi/rules/sheets/table';
-import {readCsv, writeCsv} from './csv.js';
-import {readXlsx, writeXlsx} from './xlsx.js';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
-const writers = {csv: writeCsv, xlsx: writeXlsx};
+const formats = {
+  csv: () => import('./csv.js'),
+  xlsx: () => import('./xlsx.js'),
+};
 
 export async function readSheet({kind, path, mapping}) {
   const bytes = await readFile(path);
   const isZip = bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE;
-  const all = isZip ? await readXlsx(bytes) : readCsv(bytes, kind);
+  const {read} = await formats[isZip ? 'xlsx' : 'csv']();
+  const all = await read(bytes, kind);
   const tables = all.filter(({rows}) => rows.length > 0);
   if (tables.length === 0) {
     throw badFile(fileProblems.empty);
@@ -31,4 +33,7 @@ export async function readSheet({kind, path, mapping}) {
   };
 }
 
-export const writeSheet = ({kind, format}, rows) => writers[format](rows, kind);
+export async function writeSheet({kind, format}, rows) {
+  const {write} = await formats[format]();
+  return write(rows, kind);
+}

@@ -56,7 +56,7 @@ function textOf(value) {
 }
 
 /** A table for each worksheet. */
-export async function readXlsx(bytes) {
+export async function read(bytes) {
   try {
     return (await readWorkbook(unpacked(bytes))).map(({sheet, data}) => ({
       name: sheet,
@@ -75,7 +75,7 @@ const cellOf = value =>
     ? {type: Number, value}
     : {type: String, format: '@', value: cellOfText(value, 'xlsx')};
 
-export const writeXlsx = ([header, ...rows], sheet) =>
+export const write = ([header, ...rows], sheet) =>
   writeWorkbook(
     [
       header.map(value => ({value, fontWeight: 'bold'})),
