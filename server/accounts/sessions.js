@@ -3,6 +3,7 @@ import {RECENT_SIGN_IN_MINUTES} from '@ongi/rules/accounts/limits';
 import {accountRefusals} from '@ongi/rules/accounts/refusals';
 import {Refusal} from '@ongi/rules/refusals';
 import {DAY_MS, millisOf, MINUTE_MS} from '@ongi/rules/time';
+import {batched} from '../database/batches.js';
 import {sql} from '../database/sql.js';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
@@ -77,13 +78,25 @@ export const endSessionsOf = (db, userId, keptSessionId = null) =>
 export const endIdleSessions = ({db, clock}) =>
   db.many(sql`delete from sessions where expires_at <= ${clock.now()}`);
 
-export const findCaller = ({db, clock}, accessToken) =>
-  db.one(sql`
-    select u.id, u.role, u.place_id, t.session_id, s.signed_in_at
-    from access_tokens t
-    join sessions s on s.id = t.session_id
-    join users u on u.id = s.user_id
-    where t.hash = ${hashOf(accessToken)} and t.expires_at > ${clock.now()}`);
+const findTokenHolder = batched((db, hashes) =>
+  db.many(sql`
+    select holder.* from unnest(${hashes}::bytea[]) with ordinality as asked (hash, nth)
+    left join lateral (
+      select u.id, u.role, u.place_id, t.session_id, s.signed_in_at, t.expires_at
+      from access_tokens t
+      join sessions s on s.id = t.session_id
+      join users u on u.id = s.user_id
+      where t.hash = asked.hash limit 1
+    ) holder on true
+    order by nth`),
+);
+
+export async function findCaller({db, clock}, accessToken) {
+  const {expiresAt, ...caller} = await findTokenHolder(db, hashOf(accessToken));
+  return caller.id && millisOf(expiresAt) > millisOf(clock.now())
+    ? caller
+    : null;
+}
 
 export const markSignedInAgain = ({db, clock}, sessionId) =>
   db.many(

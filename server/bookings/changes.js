@@ -8,18 +8,18 @@ import {
 } from '@ongi/rules/bookings/states';
 import {Refusal} from '@ongi/rules/refusals';
 import {assignments, jsonb, sql} from '../database/sql.js';
-import {writeWithEvent} from './history.js';
+import {writeWithEvents} from './history.js';
 import {bookingColumns, hasStatus, isOverdue} from './records.js';
 
 const LAPSES_PER_BATCH = 200;
 const ANSWERS = ['confirmed', 'declined'];
 
 /** The one place where a status changes. `condition` makes the first change win. */
-function applyChange(
+async function applyChange(
   db,
   condition,
   {kind, side, fields},
-  {at, actorId, retry},
+  {at, actorId, retries},
 ) {
   const changes = assignments({
     ...fields,
@@ -28,11 +28,12 @@ function applyChange(
     unseen: side !== 'traveler',
     updatedAt: at,
   });
-  return writeWithEvent(
+  const [changed] = await writeWithEvents(
     db,
     sql`update bookings b set ${changes} where ${condition} returning ${bookingColumns}`,
-    {kind, side, at, retry, actorId: side === 'provider' ? actorId : null},
+    {kind, side, at, retries, actorId: side === 'provider' ? actorId : null},
   );
+  return changed;
 }
 
 /** Carries out one of the rules' actions on a booking as it was just read. */
@@ -56,7 +57,7 @@ export function changeBooking(
       tx,
       sql`b.id = ${id} and b.status = ${status}`,
       change,
-      {at, actorId, retry},
+      {at, actorId, retries: {[id]: retry}},
     );
     if (!changed) {
       throw new Refusal(bookingRefusals.alreadyUpdated);

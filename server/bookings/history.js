@@ -1,36 +1,39 @@
 import {historyWithLapse} from '@ongi/rules/bookings/states';
-import {sql, when} from '../database/sql.js';
+import {jsonb, sql, when} from '../database/sql.js';
 import {hasStatus} from './records.js';
 
-/** The job that tells people of an event. Its payload is `{eventId}`. */
+/** The job that tells people of events. Its payload is `{eventIds}`. */
 export const ANNOUNCE_EVENT = 'announce_booking_event';
 
 /**
  * Runs `write`, an insert into or update of `bookings as b`, in one statement
- * with its history row, its notification job, its live update and the caller's
- * retry key, so that all of them happen or none does.
- * Gives the booking, or undefined when the write's condition did not hold.
+ * with its history rows, its notification job, its live updates and the callers'
+ * retry keys (`retries`, by booking id), so that all of them happen or none does.
+ * Gives the bookings for which the write's condition held.
  */
-export function writeWithEvent(
+export function writeWithEvents(
   db,
   write,
-  {kind, side, actorId = null, message = null, at, retry},
+  {kind, side, actorId = null, message = null, at, retries = {}},
 ) {
-  const keepRetryKey =
-    retry &&
-    sql`, retry_key as (
-      insert into retry_keys (user_id, key, fingerprint, booking_id)
-      select ${retry.userId}, ${retry.key}, ${retry.fingerprint}, id from written
-    )`;
-  return db.one(sql`
+  return db.many(sql`
     with written as (${write}),
-    event as (
+    events as (
       insert into booking_events (booking_id, kind, side, actor_id, message, at)
       select id, ${kind}, ${side}, ${actorId}, ${message}, ${at} from written
       returning id
-    )${when(retry, keepRetryKey)}
-    select written.* from written, event,
-      graphile_worker.add_job(${ANNOUNCE_EVENT}, json_build_object('eventId', event.id)),
+    ),
+    keys as (
+      insert into retry_keys (user_id, key, fingerprint, booking_id)
+      select (retry ->> 'userId')::uuid, retry ->> 'key', retry ->> 'fingerprint', id
+      from written, jsonb_extract_path(${jsonb(retries)}, id::text) retry
+      where retry is not null
+    ),
+    job as (
+      select graphile_worker.add_job(${ANNOUNCE_EVENT}, json_build_object('eventIds', json_agg(id)))
+      from events having count(*) > 0
+    )
+    select written.* from written, job,
       pg_notify('booking_changed', json_build_object(
         'id', written.id, 'travelerId', written.traveler_id, 'placeId', written.place_id
       )::text)`);

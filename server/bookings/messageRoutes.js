@@ -6,7 +6,7 @@ import {Refusal} from '@ongi/rules/refusals';
 import {HOUR_MS} from '@ongi/rules/time';
 import {sql} from '../database/sql.js';
 import {idParams} from '../http/input.js';
-import {withHistory, writeWithEvent} from './history.js';
+import {withHistory, writeWithEvents} from './history.js';
 import {
   bookingColumns,
   findBooking,
@@ -27,12 +27,18 @@ async function sendMessage({db, clock, rateLimits}, booking, message, retry) {
   checkMessage(booking, at);
   await rateLimits.spend(MESSAGES_PER_BOOKING, booking.id);
   // The lock keeps a message from landing after a cancellation.
-  const messaged = await writeWithEvent(
+  const [messaged] = await writeWithEvents(
     db,
     sql`
       select ${bookingColumns} from bookings b
       where b.id = ${booking.id} and ${hasStatus('confirmed')} for share`,
-    {kind: 'message', side: 'traveler', message, at, retry},
+    {
+      kind: 'message',
+      side: 'traveler',
+      message,
+      at,
+      retries: {[booking.id]: retry},
+    },
   );
   if (!messaged) {
     throw new Refusal(bookingRefusals.alreadyUpdated);

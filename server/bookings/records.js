@@ -36,9 +36,9 @@ export const findBooking = async (db, id, scope) =>
   );
 
 /** A booking as the API gives it. */
-export async function presentBooking({catalog, clock}, {seq, ...booking}) {
-  booking.place = placeSummary(await catalog.place(booking.placeId));
-  return bookingAt(booking, clock.now());
+export async function presentBooking({catalog, clock}, booking) {
+  const place = placeSummary(await catalog.place(booking.placeId));
+  return bookingAt({...booking, seq: undefined, place}, clock.now());
 }
 
 export const presentPage = async (app, page) => ({

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {MAX_OPEN_REQUESTS} from '@ongi/rules/bookings/limits';
 import {bookingRefusals} from '@ongi/rules/bookings/refusals';
 import {checkReplacement, checkRequest} from '@ongi/rules/bookings/request';
@@ -5,9 +6,10 @@ import {timesOf} from '@ongi/rules/bookings/slots';
 import {found, Refusal} from '@ongi/rules/refusals';
 import {LRUCache} from 'lru-cache';
 import {customAlphabet} from 'nanoid';
-import {columnsOf, jsonb, sql, valuesOf} from '../database/sql.js';
+import {batched} from '../database/batches.js';
+import {columnsOf, jsonb, rowsOf, sql} from '../database/sql.js';
 import {lapseOverdue} from './changes.js';
-import {writeWithEvent} from './history.js';
+import {writeWithEvents} from './history.js';
 import {bookingColumns, findBooking, ownedBy} from './records.js';
 
 // Read aloud at a desk: no look-alikes, and no vowels to spell words with.
@@ -29,20 +31,47 @@ async function findOffer({db, catalog, clock}, programId) {
   return {place, program, now: clock.now()};
 }
 
+// PostgreSQL commits one notifying transaction at a time, so a rush must share them.
+const storeRequest = batched(async (db, requests) => {
+  // Travelers are always locked in this order, so two batches never deadlock.
+  const bookings = requests
+    .map(({fields}) => fields)
+    .sort((a, b) => a.travelerId.localeCompare(b.travelerId));
+  const columns = columnsOf(bookings[0]);
+  const stored = await writeWithEvents(
+    db,
+    sql`
+      insert into bookings as b (${columns})
+      select ${columns} from ${rowsOf(sql`bookings`, bookings)}
+      where lock_and_count_open_requests(traveler_id, created_at) < ${MAX_OPEN_REQUESTS}
+      returning ${bookingColumns}`,
+    {
+      kind: 'requested',
+      side: 'traveler',
+      at: sql`created_at`,
+      retries: Object.fromEntries(
+        requests.map(({fields, retry}) => [fields.id, retry]),
+      ),
+    },
+  );
+  return requests.map(({fields}) => stored.find(({id}) => id === fields.id));
+});
+
 function insertRequest(db, {place, program, now}, traveler, request, retry) {
   const times = timesOf(request.options);
   const fields = {
+    id: randomUUID(),
     code: newVisitCode(),
     travelerId: traveler.id,
     placeId: place.id,
     programId: program.id,
     replacesId: request.replacesId ?? null,
-    options: jsonb(request.options),
+    options: request.options,
     firstStart: new Date(times[0].start),
     lastStart: new Date(times.at(-1).start),
     partySize: request.partySize,
     note: request.note ?? null,
-    preferences: jsonb(request.preferences ?? []),
+    preferences: request.preferences ?? [],
     programTitle: program.title,
     programTitleKo: program.titleKo,
     priceKrw: program.priceKrw,
@@ -51,14 +80,7 @@ function insertRequest(db, {place, program, now}, traveler, request, retry) {
     createdAt: now,
     updatedAt: now,
   };
-  return writeWithEvent(
-    db,
-    sql`
-      insert into bookings as b (${columnsOf(fields)}) select ${valuesOf(fields)}
-      where lock_and_count_open_requests(${traveler.id}, ${now}) < ${MAX_OPEN_REQUESTS}
-      returning ${bookingColumns}`,
-    {kind: 'requested', side: 'traveler', at: now, retry},
-  );
+  return storeRequest(db, {fields, retry});
 }
 
 const insertChangeOfTime = ({db, clock}, offer, traveler, request, retry) =>

@@ -15,8 +15,7 @@ const TEXT_ARRAY = 1009;
 
 // Dates and instants come back as the strings that the API and the rules use.
 const types = new pg.TypeOverrides();
-const parseInstant = pg.types.getTypeParser(TIMESTAMPTZ);
-types.setTypeParser(TIMESTAMPTZ, text => parseInstant(text).toISOString());
+types.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
 types.setTypeParser(DATE, text => text);
 types.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY));
 
@@ -68,8 +67,10 @@ async function fetchRecords(client, {text, values}) {
       rowMode: 'array',
     });
     const names = fields.map(fieldName);
+    // V8 makes a slow dictionary of an object that grows field by field.
+    const blank = Object.fromEntries(names.map(field => [field, null]));
     return rows.map(row => {
-      const record = {};
+      const record = {...blank};
       names.forEach((field, index) => (record[field] = row[index]));
       return record;
     });

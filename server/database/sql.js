@@ -10,7 +10,10 @@ export const jsonb = value =>
 /** A clause that is part of a query only when `condition` holds. */
 export const when = (condition, clause) => (condition ? clause : empty);
 
-const column = field => raw(`"${snakeCase(field)}"`);
+const columnNames = Object.create(null);
+const columnName = field => (columnNames[field] ??= snakeCase(field));
+
+const column = field => raw(`"${columnName(field)}"`);
 
 const given = fields =>
   Object.entries(fields).filter(([, value]) => value !== undefined);
@@ -18,11 +21,21 @@ const given = fields =>
 export const columnsOf = fields =>
   join(given(fields).map(([field]) => column(field)));
 
-export const valuesOf = fields => join(given(fields).map(([, value]) => value));
+const valuesOf = fields => join(given(fields).map(([, value]) => value));
 
 /** `(a, b) values ($1, $2)`, without the fields that are undefined. */
 export const insertion = fields =>
   sql`(${columnsOf(fields)}) values (${valuesOf(fields)})`;
+
+/** Records as rows of `table` to select from, in one parameter however many they are. */
+export function rowsOf(table, records) {
+  const rows = records.map(fields =>
+    Object.fromEntries(
+      given(fields).map(([field, value]) => [columnName(field), value]),
+    ),
+  );
+  return sql`jsonb_populate_recordset(null::${table}, ${jsonb(rows)})`;
+}
 
 /** `a = $1, b = $2`, without the fields that are undefined. */
 export const assignments = fields =>

@@ -43,9 +43,9 @@ const noticesByKind = {
   message: ({message}) => [toDesk('visitMessage', {message})],
 };
 
-const findEvent = (db, eventId) =>
-  db.one(sql`
-    select e.kind, e.side, e.message, e.actor_id, e.booking_id, ${recipientsColumn},
+const findEvents = (db, eventIds) =>
+  db.many(sql`
+    select e.id, e.kind, e.side, e.message, e.actor_id, e.booking_id, ${recipientsColumn},
       b.replaces_id is not null as is_change,
       b.confirmed_start is not null as was_confirmed,
       (select status from bookings where id = b.replaces_id) as original_status,
@@ -54,18 +54,25 @@ const findEvent = (db, eventId) =>
         select from bookings change join booking_events ending on ending.booking_id = change.id
         where change.replaces_id = b.id and ending.kind = 'withdrawn') as ended_a_change
     from booking_events e join bookings b on b.id = e.booking_id
-    where e.id = ${eventId}`);
+    where e.id = any(${eventIds}) order by e.id`);
 
 /** Decides who hears of an event in a booking's history. */
-export async function announceEvent(app, {eventId}) {
-  const event = await findEvent(app.db, eventId);
-  const {kind, bookingId, actorId, recipients} = event;
+async function announceEvent(app, event) {
+  const {id, kind, bookingId, actorId, recipients} = event;
   const notices = (noticesByKind[kind]?.(event) ?? []).filter(Boolean);
   await tell(app, {
     claim: sql`
       update booking_events set announced = true
-      where id = ${eventId} and not announced returning id`,
+      where id = ${id} and not announced returning id`,
     notices: notices.map(notice => ({...notice, bookingId})),
     recipients: recipients.filter(({userId}) => userId !== actorId),
   });
+}
+
+export async function announceEvents(app, {eventIds}) {
+  for (const event of await findEvents(app.db, eventIds)) {
+    // Telling of a booking takes many times the work of storing it.
+    await app.giveWay();
+    await announceEvent(app, event);
+  }
 }

@@ -1,6 +1,6 @@
 import {ANNOUNCE_EVENT} from '../bookings/history.js';
 import {mailNotice, pushNotice} from './delivery.js';
-import {announceEvent} from './events.js';
+import {announceEvents} from './events.js';
 import {MAIL_NOTICE, pushTaskOf} from './fanOut.js';
 import {openPushServices} from './push/services.js';
 import {
@@ -15,7 +15,7 @@ export default async function notifications(app) {
   app.decorate('pushServices', openPushServices(app));
   app.register(notificationRoutes);
 
-  jobs.define(ANNOUNCE_EVENT, event => announceEvent(app, event), {
+  jobs.define(ANNOUNCE_EVENT, payload => announceEvents(app, payload), {
     lane: 'events',
   });
   jobs.define(MAIL_NOTICE, notice => mailNotice(app, notice));

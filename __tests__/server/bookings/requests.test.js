@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {bookingRefusals} from '@ongi/rules/bookings/refusals';
 import {offeredSlots} from '@ongi/rules/bookings/slots';
 import {timeOf} from '@ongi/rules/time';
 import * as fc from 'fast-check';
+import {requestBooking} from '../../../server/bookings/requests.js';
 import {sql} from '../../../server/database/sql.js';
 import {arbitraryOffer} from '../../support/arbitraryOffers.js';
 import {bookingCalls, on} from '../../support/bookings.js';
@@ -68,6 +70,43 @@ test('parallel requests never pass the limit of ten', async () => {
     replies.filter(({body}) => body.code === 'too_many_requests_open').length,
     6,
   );
+});
+
+test('requests that arrive together are stored or refused each for itself', async () => {
+  const {traveler, program, staff} = await server.addScene();
+  const other = await server.addUser();
+  const sendTogether = async (...requests) =>
+    (
+      await Promise.allSettled(
+        requests.map(([user, hour]) =>
+          requestBooking(server.app, user, {
+            programId: program.id,
+            partySize: 1,
+            ...on('2027-03-16', `${hour}:00`),
+          }),
+        ),
+      )
+    ).map(({value, reason}) => value?.travelerId ?? reason.code);
+  const elevenHours = Array.from({length: 11}, (_, index) => 10 + index);
+
+  assert.deepEqual(
+    await sendTogether(...elevenHours.map(hour => [traveler, hour]), [
+      other,
+      10,
+    ]),
+    [
+      ...Array(10).fill(traveler.id),
+      bookingRefusals.tooManyOpen.code,
+      other.id,
+    ],
+  );
+  assert.deepEqual(await sendTogether([other, 11], [other, 10], [other, 12]), [
+    other.id,
+    bookingRefusals.duplicate.code,
+    other.id,
+  ]);
+  await server.finishJobs();
+  assert.equal(server.standIns.mail.sentTo(staff.email).length, 13);
 });
 
 test('an identical request is refused and names its twin', async () => {

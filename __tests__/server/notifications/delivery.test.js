@@ -195,7 +195,7 @@ test('an event whose job runs again is told once', async () => {
   const event = await server.db.one(
     sql`select id from booking_events where booking_id = ${id}`,
   );
-  await enqueue(server.db, ANNOUNCE_EVENT, {eventId: event.id});
+  await enqueue(server.db, ANNOUNCE_EVENT, {eventIds: [event.id]});
   await server.finishJobs();
 
   assert.deepEqual([desk.pushes().length, desk.mails().length], [1, 1]);

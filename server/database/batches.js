@@ -1,0 +1,34 @@
+import DataLoader from 'dataloader';
+import {DatabaseUnavailable} from './database.js';
+
+const options = {cache: false, maxBatchSize: 50, batchScheduleFn: setImmediate};
+
+/**
+ * Makes `(db, item) => result` out of `run(db, items)`, one statement that gives a
+ * result for each item. Calls in the same turn of the event loop share that
+ * statement, and so its round trip and its commit.
+ */
+export function batched(run) {
+  const loaders = new WeakMap();
+
+  async function runBatch(db, items) {
+    try {
+      return await run(db, items);
+    } catch (error) {
+      if (items.length === 1 || error instanceof DatabaseUnavailable) {
+        return items.map(() => error);
+      }
+      // One item that is refused must not take the others with it.
+      return (
+        await Promise.all(items.map(item => runBatch(db, [item])))
+      ).flat();
+    }
+  }
+
+  return (db, item) => {
+    if (!loaders.has(db)) {
+      loaders.set(db, new DataLoader(items => runBatch(db, items), options));
+    }
+    return loaders.get(db).load(item);
+  };
+}
