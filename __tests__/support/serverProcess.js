@@ -1,5 +1,6 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {readFile} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../../server/main.js', import.meta.url));
@@ -44,6 +45,14 @@ export function spawnServer(environment) {
     ended,
     output: () => output,
     isSignalled: () => child.killed,
+    /** Null where the system keeps no such record. */
+    async peakMegabytes() {
+      if (process.platform !== 'linux') {
+        return null;
+      }
+      const status = await readFile(`/proc/${child.pid}/status`, 'utf8');
+      return Math.round(/VmHWM:\s*(\d+)/.exec(status)[1] / 1024);
+    },
     /** Gives the exit code, or the signal that ended it. */
     signal(name) {
       child.kill(name);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
-import {readdir, readFile} from 'node:fs/promises';
+import {readdir} from 'node:fs/promises';
 import {request} from 'node:http';
 import {json} from 'node:stream/consumers';
 import {zipSync} from 'fflate';
@@ -50,15 +50,6 @@ async function replyTo(sending, bytes) {
   const body = await json(reply);
   sending.destroy();
   return {status: reply.statusCode, body};
-}
-
-/** Null where the system keeps no such record. */
-async function peakMegabytesOf({pid}) {
-  if (process.platform !== 'linux') {
-    return null;
-  }
-  const status = await readFile(`/proc/${pid}/status`, 'utf8');
-  return Math.round(/VmHWM:\s*(\d+)/.exec(status)[1] / 1024);
 }
 
 export async function exceedLimits(deployment, {repeats}) {
@@ -131,7 +122,7 @@ export async function exceedLimits(deployment, {repeats}) {
   await assertRefused('passwordGuess', /^429/, guess);
 
   assert.equal((await stage.get('confirmed')).status, 'confirmed');
-  const peakMegabytes = await peakMegabytesOf(server);
+  const peakMegabytes = await server.peakMegabytes();
   assert.ok(
     peakMegabytes < MEMORY_CAP_MEGABYTES,
     `It took ${peakMegabytes} MB`,
