@@ -6,7 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <title>Ongi</title>
-    <link rel="icon" href="../assets/mark.svg" />
+    <link rel="icon" href="data:," />
     <style>
       html,
       body,

@@ -9,7 +9,7 @@ import {readSettings} from '../server/settings.js';
 import {ensureDatabase} from './databases.js';
 import {loadSampleData} from './sample/load.js';
 import {TEST_LOGINS, TEST_PASSWORD} from './sample/logins.js';
-import {STAND_IN_HOST} from './standInApi/page.js';
+import {STAND_IN_HOST, standInPage} from './standInApi/page.js';
 import {startStandIns} from './standIns/index.js';
 
 const HOST = '127.0.0.1';
@@ -41,6 +41,7 @@ async function startApi(standIns) {
 async function startBrowserApp(apiUrl) {
   const vite = await createServer({
     configFile: pathTo('vite.config.js'),
+    plugins: [standInPage()],
     server: {
       host: HOST,
       port: Number(PORT),
