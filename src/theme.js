@@ -85,6 +85,9 @@ export const textStyles = {
   },
 };
 
+/** How far text may grow where its room is fixed: tabs, badges, marks on a photo. */
+export const TIGHT_TEXT_SCALE = 1.3;
+
 /** Keeps a page's content readable in a wide window. */
 export const column = {
   width: '100%',

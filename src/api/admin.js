@@ -1,14 +1,14 @@
-import {path} from './client.js';
+import {keyed, path} from './client.js';
 
 export function adminCalls({signedIn}) {
   const callsOn = resource => ({
     list: query => signedIn.get(path`/admin/${resource}`, query),
     get: id => signedIn.get(path`/admin/${resource}/${id}`),
     /** Changes the record with that `id`, and adds one when there is none. */
-    save: ({id, ...fields}) =>
+    save: ({id, retryKey, ...fields}) =>
       id
         ? signedIn.put(path`/admin/${resource}/${id}`, fields)
-        : signedIn.post(path`/admin/${resource}`, fields),
+        : signedIn.post(path`/admin/${resource}`, fields, keyed(retryKey)),
   });
 
   return {

@@ -69,7 +69,11 @@ export const toggled = (values, value) =>
     : [...values, value];
 
 const styles = StyleSheet.create({
-  target: {justifyContent: 'center', maxWidth: '100%'},
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -37,7 +37,7 @@ export function Choice({
         size={24}
         color={checked ? 'brand' : restingColor}
       />
-      <Stack gap="none" grow>
+      <Stack gap="none" style={styles.words}>
         <Text variant="large" color={disabled ? 'caption' : 'heading'}>
           {label}
         </Text>
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
+  words: {flexGrow: 1, flexShrink: 1},
   box: {
     paddingVertical: space.md,
     paddingHorizontal: space.md,

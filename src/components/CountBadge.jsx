@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {palette, radius, space} from '../theme.js';
+import {palette, radius, space, TIGHT_TEXT_SCALE} from '../theme.js';
 import {Text} from './Text.jsx';
 
 const MAX_SHOWN = 99;
@@ -8,7 +8,11 @@ const MAX_SHOWN = 99;
 export function CountBadge({count, style}) {
   return count > 0 ? (
     <View aria-hidden style={[styles.badge, style]}>
-      <Text variant="eyebrow" color="page" maxFontSizeMultiplier={1.3} center>
+      <Text
+        variant="eyebrow"
+        color="page"
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        center>
         {count > MAX_SHOWN ? `${MAX_SHOWN}+` : count}
       </Text>
     </View>

@@ -5,12 +5,15 @@ import {useGoHome} from './navigation.js';
 import {Screen} from './Screen.jsx';
 
 /** A whole screen in place of one that cannot be shown. */
-export function DeadEnd({icon, titleKey, onRetry}) {
+export function DeadEnd({icon, titleKey, messageKey, onRetry}) {
   const {t} = useTranslation();
   const goHome = useGoHome();
   return (
     <Screen>
-      <EmptyState icon={icon} title={t(titleKey)}>
+      <EmptyState
+        icon={icon}
+        title={t(titleKey)}
+        message={messageKey && t(messageKey)}>
         <Button
           label={t(onRetry ? 'common.retry' : 'common.goHome')}
           onPress={onRetry ?? goHome}

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDevice} from '../device/context.js';
 import {column, palette, size, space} from '../theme.js';
 import {useIsCovered} from './covered.js';
+import {unringed, useScreenFocus} from './focus.js';
 import {IconButton} from './IconButton.jsx';
 import {Inline, Stack} from './Layout.jsx';
 import {useGoHome, useIsTab} from './navigation.js';
@@ -36,6 +37,7 @@ export function Screen({title, action, wide, children}) {
   const navigation = useNavigation();
   const isTab = useIsTab();
   const isCovered = useIsCovered();
+  const screenFocus = useScreenFocus();
   const {top, bottom, left, right} = useSafeAreaInsets();
   useEffect(() => {
     if (!isCovered) {
@@ -50,8 +52,11 @@ export function Screen({title, action, wide, children}) {
     paddingRight: right,
   };
   return (
-    <View role="main" style={[styles.screen, wide && styles.wide, safeArea]}>
-      <Inline gap="none" style={styles.header}>
+    <View
+      {...screenFocus}
+      role="main"
+      style={[styles.screen, wide && styles.wide, safeArea]}>
+      <Inline gap="xs" style={styles.header}>
         <View style={styles.corner}>{!isTab && <BackButton />}</View>
         {title ? (
           <Text variant="subtitle" heading={1} numberOfLines={1} center grow>
@@ -95,7 +100,7 @@ export function ActionBar({children}) {
 }
 
 const styles = StyleSheet.create({
-  screen: {...column, flex: 1, backgroundColor: palette.page},
+  screen: {...column, ...unringed, flex: 1, backgroundColor: palette.page},
   wide: {maxWidth: size.wide},
   header: {minHeight: size.header, paddingHorizontal: space.xs},
   corner: {minWidth: size.target},

@@ -4,13 +4,15 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {Platform, StyleSheet, View} from 'react-native';
 import {CoveredContext, useIsCovered} from '../components/covered.js';
 import {DeadEnd} from '../components/DeadEnd.jsx';
+import {Screen} from '../components/Screen.jsx';
+import {PageSkeleton} from '../components/skeleton/Skeleton.jsx';
 import {useSession} from '../store/session.js';
 import {Language} from '../strings/Language.jsx';
 import {useScreenComponent} from './screenLoading.js';
 import {screens} from './screens/index.js';
 
 function LoadedScreen({name, ...props}) {
-  const {Component, failed, retry} = useScreenComponent(name);
+  const {Component, isSlow, failed, retry} = useScreenComponent(name);
   // A screen may outlast its user's session, but never starts without one.
   const isCovered = useIsCovered();
   const [started, setStarted] = useState(false);
@@ -20,6 +22,13 @@ function LoadedScreen({name, ...props}) {
   if (failed) {
     return (
       <DeadEnd icon="wifi-off" titleKey="common.loadFailed" onRetry={retry} />
+    );
+  }
+  if (!Component && isSlow) {
+    return (
+      <Screen>
+        <PageSkeleton />
+      </Screen>
     );
   }
   return started ? <Component {...props} /> : null;

@@ -7,7 +7,7 @@ import {Tappable} from '../components/Tappable.jsx';
 import {Text} from '../components/Text.jsx';
 import {useUser} from '../store/session.js';
 import {Language} from '../strings/Language.jsx';
-import {column, palette, space} from '../theme.js';
+import {column, palette, space, TIGHT_TEXT_SCALE} from '../theme.js';
 import {screens} from './screens/index.js';
 import {tabIcons, tabsOf} from './tabs.js';
 
@@ -31,7 +31,7 @@ function Tab({name, current, onPress}) {
         variant="caption"
         weight="medium"
         color={color}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         center>
         {label}
       </Text>

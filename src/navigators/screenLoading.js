@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {screens} from './screens/index.js';
 
 const PRELOAD_AFTER_MS = 1500;
+const SLOW_AFTER_MS = 400;
 
 // React.lazy would show its fallback even for a screen that is already here.
 const loaded = new Map();
@@ -24,7 +25,12 @@ export function useScreenComponent(name) {
       );
     }
   }, [name, failed]);
-  return {Component, failed, retry: () => setFailed(false)};
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = !Component && setTimeout(() => setSlow(true), SLOW_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [Component]);
+  return {Component, isSlow, failed, retry: () => setFailed(false)};
 }
 
 /** Fetches a role's other screens after the first, so they open at once and offline. */

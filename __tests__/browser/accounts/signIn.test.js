@@ -186,3 +186,17 @@ test('a screen that loads after the sign-in has expired opens once its owner is 
   await tap(page, 'Sign in');
   assert.equal(await field(page, 'Display name').inputValue(), 'Maya Chen');
 });
+
+test('on a bad connection, sign-in shows that it is loading and can fetch the providers again', async () => {
+  const page = await open('about:blank');
+  const held = new Promise(resolve => page.route('**/Welcome-*.js', resolve));
+  await page.route('**/about', route => route.abort());
+  await page.goto('sign-in', {waitUntil: 'commit'});
+  await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+  await (await held).continue();
+
+  await see(page, "You're offline – try again");
+  await page.unroute('**/about');
+  await tap(page, 'Load the other ways to sign in');
+  await page.getByRole('button', {name: /Kakao/}).waitFor();
+});

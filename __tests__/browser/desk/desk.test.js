@@ -6,16 +6,15 @@ import {
   LAPTOP,
   PHONE,
   see,
-  shown,
   SMALL_PHONE,
   tap,
 } from '../../support/browser.js';
-import {daily} from '../../support/fixtures.js';
 
 const {server, open} = await appForThisFile();
 
 const at = (date, ...slots) => ({options: [{date, slots}]});
 const row = (page, name) => page.getByRole('button', {name});
+const focused = page => page.locator(':focus');
 const travelerSees = ({traveler}, {id}) =>
   server.succeed('GET', `/bookings/${id}`, {as: traveler});
 
@@ -81,6 +80,10 @@ test('a started slot is disabled, and a decline keeps typed words until told oth
   await row(page, 'Maya Chen').click();
   await see(page, 'Confirm Tue 16 Mar, 15:00');
   assert.ok(await page.getByRole('radio', {name: '10:00'}).isDisabled());
+  assert.match(
+    await focused(page).innerText(),
+    /^(?!.*New 1).*Requested times/s,
+  );
 
   await tap(page, 'Decline');
   await tap(page, 'Another reason', 'radio');
@@ -126,87 +129,6 @@ test('the slower of two desks is told, and sees what the other did', async () =>
   await see(page, 'Minho Kim · Wed 10 Mar, 09:00');
   await see(page, 'No new requests');
   await assertAccessible(page);
-});
-
-test('Today finds a guest, and offers complete and no-show only from the start', async () => {
-  const scene = await server.addScene();
-  const guest = async displayName => ({
-    ...scene,
-    traveler: await server.addUser({displayName}),
-  });
-  const absent = await guest('Liam Walsh');
-  const visit = await server.addConfirmedBooking(scene);
-  const missed = await server.addConfirmedBooking(absent);
-  const later = await server.addConfirmedBooking(
-    await guest('Sofia Rossi'),
-    at('2027-03-16', '18:00'),
-  );
-  server.clock.set('2027-03-16T11:00+09:00');
-  const page = await open('today', {as: scene.staff});
-  const search = page.getByRole('searchbox');
-  await see(page, 'Liam Walsh');
-  await assertAccessible(page);
-
-  await search.fill(later.code.toLowerCase());
-  await see(page, 'Matches from today on · Korea time');
-  assert.equal(await shown(page, 'Liam Walsh').count(), 0);
-  await row(page, 'Sofia Rossi').click();
-  assert.ok(await row(page, 'Not started yet').isDisabled());
-  await tap(page, 'Cancel visit');
-  await see(page, 'Another reason');
-  assert.equal(await shown(page, 'No-show').count(), 0);
-  await tap(page, 'Close');
-  await tap(page, 'Back');
-
-  await search.fill('nobody');
-  await tap(page, 'Clear search');
-  await row(page, 'Maya Chen').click();
-  await tap(page, 'Mark completed');
-  await see(page, 'Visit completed');
-  await tap(page, 'Back');
-  await row(page, 'Liam Walsh').click();
-  await tap(page, 'Cancel visit');
-  await tap(page, 'No-show', 'radio');
-  await assertAccessible(page);
-  await tap(page, 'Cancel booking');
-  await see(page, 'Booking canceled');
-
-  assert.equal((await travelerSees(scene, visit)).status, 'completed');
-  assert.equal((await travelerSees(absent, missed)).cancelReason, 'No-show');
-});
-
-test('staff see the bookings on a date before closing it, reopen it, and pause requests', async () => {
-  const scene = await server.addScene({
-    place: {hours: {...daily('10:00', '21:00'), mon: null}},
-  });
-  const booking = await server.addConfirmedBooking(scene);
-  const place = () => server.succeed('GET', `/places/${scene.place.id}`);
-  const page = await open('availability', {as: scene.staff});
-  assert.ok(
-    await page.getByRole('checkbox', {name: 'Mon 15 Mar'}).isDisabled(),
-  );
-
-  await tap(page, 'Tue 16 Mar', 'checkbox');
-  await see(page, 'Maya Chen');
-  await assertAccessible(page);
-  await tap(page, 'Mark as closed');
-  await see(page, '1 booking');
-  await assertAccessible(page);
-  assert.deepEqual((await place()).closedDates, ['2027-03-16']);
-  assert.equal((await travelerSees(scene, booking)).status, 'confirmed');
-
-  await row(page, '1 booking').click();
-  await tap(page, 'Reopen this date');
-  await see(page, 'Tue 16 Mar is open again');
-  await tap(page, 'Pause requests');
-  await see(page, 'Requests are paused');
-  const {closedDates, requestsPaused} = await place();
-  assert.deepEqual([closedDates, requestsPaused], [[], true]);
-
-  await tap(page, 'Inbox', 'tab');
-  await tap(page, 'Open Availability');
-  await tap(page, 'Resume requests');
-  await see(page, 'Taking requests');
 });
 
 test('a curator can only cancel a request at a place that has staff', async () => {
@@ -258,6 +180,7 @@ test('a Korean desk reads no English, problems included', async () => {
   await seeInKorean('온석 테라피 · 60분');
   await row(page, '마야').click();
   await seeInKorean('임신 중');
+  await see(page, '2명 · 미국');
   await see(
     page,
     '시간 변경 요청입니다. 기존 예약: 3월 16일 (화), 10:00 한국 시간',

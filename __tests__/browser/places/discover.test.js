@@ -60,6 +60,8 @@ const heart = (page, name, checked) =>
   page.getByRole('checkbox', {name: `Save ${name} House`, checked});
 const openSheet = (page, name) =>
   page.getByRole('button', {name: new RegExp(`^${name} `)}).click();
+const hasFocus = element =>
+  element.and(element.page().locator(':focus')).waitFor();
 
 const assertListed = (page, names) =>
   eventually(async () => {
@@ -97,8 +99,31 @@ test('a visitor with no account finds places by chips and by their own words', a
 
   await card(page, 'Dew').press('Enter');
   await see(page, 'Programs');
-  await tap(page, 'Back');
+  await hasFocus(page.getByRole('main'));
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
   await assertListed(page, ['Dew']);
+  await hasFocus(card(page, 'Dew'));
+});
+
+test('Tab reaches Sort before the cards, and its sheet holds the focus and gives it back', async () => {
+  const page = await open('discover');
+  const opener = page.getByRole('button', {name: /^Sort /});
+  await opener.waitFor();
+  await page.getByRole('searchbox').press('Tab');
+  await hasFocus(opener);
+  await page.keyboard.press('Enter');
+
+  const inSheet = page.getByRole('dialog').locator(':focus');
+  await inSheet.waitFor();
+  for (const key of ['Tab', 'Shift+Tab']) {
+    for (let presses = 0; presses < 8; presses++) {
+      await page.keyboard.press(key);
+      await inSheet.waitFor();
+    }
+  }
+  await page.keyboard.press('Escape');
+  await hasFocus(opener);
 });
 
 test('the filter sheet counts before it applies, and the list can be sorted', async () => {
@@ -219,7 +244,7 @@ test('the whole catalog is kept, and can be searched while the server is out of 
 
   await page.evaluate(() => localStorage.clear());
   await page.reload();
-  await page.getByText('not been saved on this device').waitFor();
+  await page.getByText('Connect to the internet').waitFor();
   await page.unrouteAll();
   await tap(page, 'Try again');
   await see(page, '303 places');

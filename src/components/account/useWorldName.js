@@ -1,8 +1,12 @@
-import {entryOf} from '@ongi/rules/accounts/world';
+import {COUNTRIES, entryOf} from '@ongi/rules/accounts/world';
+import {koreanCountryNames} from '../../strings/ko/countries.js';
 import {useLanguage} from '../../strings/Language.jsx';
 
-/** The lists have no Korean names, so a Korean reader gets the native one: 대한민국. */
+/** Names a country or a language for the reader. In Korean, a language goes by its own name. */
 export function useWorldName(list, code) {
-  const language = useLanguage();
-  return entryOf(list, code)?.[language === 'ko' ? 'native' : 'name'];
+  const entry = entryOf(list, code);
+  if (useLanguage() !== 'ko') {
+    return entry?.name;
+  }
+  return (list === COUNTRIES && koreanCountryNames[code]) || entry?.native;
 }

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import MonthGrid from 'react-native-calendars/src/calendar';
 import {useLanguage} from '../../strings/Language.jsx';
-import {palette, radius, space} from '../../theme.js';
+import {palette, radius, space, TIGHT_TEXT_SCALE} from '../../theme.js';
 import {IconButton} from '../IconButton.jsx';
 import {Inline} from '../Layout.jsx';
 import {Tappable} from '../Tappable.jsx';
@@ -38,7 +38,7 @@ function Day({date: {dateString, day}}) {
           variant="large"
           weight={enabled ? 'medium' : 'regular'}
           color={checked ? 'page' : restingColor}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           style={!enabled && styles.struck}>
           {day}
         </Text>
@@ -99,7 +99,7 @@ export function Calendar({
           <Text
             key={weekday}
             variant="caption"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             center
             grow>
             {t(`common.weekdaysShort.${weekday}`)}

@@ -50,29 +50,26 @@ export function ListSection({list, firstView, Editor, routeTo, canAdd}) {
     </>
   );
   const pane = openId ? (
-    <>
-      {!isWide && (
-        <Button
-          kind="link"
-          icon="arrow-left"
-          label={t('admin.backToList')}
-          onPress={() => leavePane(() => show(null))}
-        />
-      )}
-      <Editor
-        key={turn}
-        id={openId}
-        onCreated={({id}) =>
-          setPane(now => (now.turn === turn ? {id, turn} : now))
-        }
-        onRemoved={() => show(null)}
-      />
-    </>
+    <Editor
+      key={turn}
+      id={openId}
+      onCreated={({id}) =>
+        setPane(now => (now.turn === turn ? {id, turn} : now))
+      }
+      onRemoved={() => show(null)}
+    />
   ) : (
     <EmptyState
       icon={sectionIcons[section]}
       title={t(`admin.${section}.pick`)}
     />
   );
-  return <SplitView list={rows} detail={pane} keepsDetail={Boolean(openId)} />;
+  return (
+    <SplitView
+      list={rows}
+      detail={pane}
+      openKey={openId && turn}
+      onClose={() => leavePane(() => show(null))}
+    />
+  );
 }

@@ -77,7 +77,7 @@ export function DayHours({weekday, day, problem, onChange, onCopy}) {
 
 const styles = StyleSheet.create({
   day: {maxWidth: 400},
-  name: {width: NAME_WIDTH},
+  name: {minWidth: NAME_WIDTH},
   time: {flex: 1},
   closed: {borderColor: palette.border, backgroundColor: palette.divider},
   under: {marginLeft: NAME_WIDTH + space.sm},

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon.jsx';
 import {Inline, Stack} from '../../components/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
-import {palette, radius} from '../../theme.js';
+import {palette, radius, TIGHT_TEXT_SCALE} from '../../theme.js';
 
 const icons = {
   request: 'send',
@@ -58,6 +58,7 @@ function Step({step, isFirst, next}) {
         variant="caption"
         weight={step.state === 'current' ? 'bold' : 'medium'}
         color={isAhead ? 'caption' : 'heading'}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         center>
         {status}
       </Text>

@@ -1,7 +1,8 @@
-import {COUNTRIES, entryOf} from '@ongi/rules/accounts/world';
+import {COUNTRIES} from '@ongi/rules/accounts/world';
 import {timeAt} from '@ongi/rules/bookings/slots';
 import {formatPrice} from '@ongi/rules/format';
 import {StyleSheet} from 'react-native';
+import {useWorldName} from '../../components/account/useWorldName.js';
 import {Band} from '../../components/Band.jsx';
 import {Inline, Stack} from '../../components/Layout.jsx';
 import {Fact} from '../../components/Row.jsx';
@@ -10,10 +11,6 @@ import {Text} from '../../components/Text.jsx';
 import {useUser} from '../../store/session.js';
 import {palette, radius, space} from '../../theme.js';
 import {useDeskWords} from './useDeskWords.js';
-
-// The list has no Korean names, and a Korean desk knows the codes better than the English.
-const countryText = (code, language) =>
-  language === 'ko' ? code : entryOf(COUNTRIES, code)?.name;
 
 function VisitTime({booking}) {
   const {t, timeText} = useDeskWords();
@@ -35,7 +32,7 @@ export function BookingHeader({booking}) {
   const {t, language, guestName, partyText, placeName, programText} =
     useDeskWords();
   const isCurator = useUser()?.role === 'curator';
-  const country = countryText(booking.traveler?.country, language);
+  const country = useWorldName(COUNTRIES, booking.traveler?.country);
   const price = formatPrice(booking.priceKrw, language);
   return (
     <Band>

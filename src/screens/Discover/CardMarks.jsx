@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon.jsx';
 import {Text} from '../../components/Text.jsx';
-import {palette, radius, space} from '../../theme.js';
+import {palette, radius, space, TIGHT_TEXT_SCALE} from '../../theme.js';
 
 const RIBBON_HEIGHT = 22;
-const MAX_TEXT_SCALE = 1.3;
 
 export function Ribbon({label}) {
   return (
@@ -13,7 +12,7 @@ export function Ribbon({label}) {
       <Text
         variant="eyebrow"
         color="page"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {label}
       </Text>
       <View style={styles.notch} />
@@ -34,7 +33,7 @@ export function RatingCapsule({card}) {
         variant="caption"
         weight="medium"
         color="heading"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {`${rating} (${card.ratingCount})`}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import {MAX_SEARCH_LENGTH} from '@ongi/rules/places/limits';
 import {concernsMeantBy} from '@ongi/rules/places/search';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SearchField} from '../../components/forms/TextField.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
 import {Screen} from '../../components/Screen.jsx';
@@ -60,41 +60,45 @@ export default function Discover({navigation}) {
         style={styles.search}
       />
       {query.currentData && <StaleBanner query={query} />}
-      <PlaceGrid
-        ref={grid}
-        cards={matches}
-        concerns={[...criteria.concern, ...concernsMeantBy(criteria.search)]}
-        position={position}
-        savedIds={savedIds}
-        setSaved={setSaved}
-        onRefresh={query.refetch}
-        ListHeaderComponent={
-          <Needs
-            filters={criteria}
+      <View style={styles.results}>
+        {cards.length > 0 && (
+          <SortAndFilter
+            cards={cards}
+            criteria={criteria}
+            locate={locate}
             onChange={change}
-            summary={query.currentData && summaryOf(t, query, matches.length)}
           />
-        }
-        empty={
-          <NoCards
-            query={query}
-            hasPlaces={cards.length > 0}
-            onClear={() => change(NO_FILTERS)}
-          />
-        }
-      />
-      {cards.length > 0 && (
-        <SortAndFilter
-          cards={cards}
-          criteria={criteria}
-          locate={locate}
-          onChange={change}
+        )}
+        <PlaceGrid
+          ref={grid}
+          cards={matches}
+          concerns={[...criteria.concern, ...concernsMeantBy(criteria.search)]}
+          position={position}
+          savedIds={savedIds}
+          setSaved={setSaved}
+          onRefresh={query.refetch}
+          ListHeaderComponent={
+            <Needs
+              filters={criteria}
+              onChange={change}
+              summary={query.currentData && summaryOf(t, query, matches.length)}
+            />
+          }
+          empty={
+            <NoCards
+              query={query}
+              hasPlaces={cards.length > 0}
+              onClear={() => change(NO_FILTERS)}
+            />
+          }
         />
-      )}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   search: {marginHorizontal: space.gutter, marginBottom: space.md},
+  // The bar shows under the cards, but Tab reaches it before their endless list.
+  results: {flex: 1, flexDirection: 'column-reverse'},
 });

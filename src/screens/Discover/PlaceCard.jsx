@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {Photo} from '../../components/Photo.jsx';
 import {Tappable} from '../../components/Tappable.jsx';
 import {Text} from '../../components/Text.jsx';
-import {space} from '../../theme.js';
+import {palette, space} from '../../theme.js';
 import {SaveButton} from '../SavedPlaces/SaveButton.jsx';
 import {RatingCapsule, Ribbon} from './CardMarks.jsx';
 
@@ -97,7 +97,13 @@ export const PlaceCard = memo(function CardOfPlace({
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, gap: 2},
-  photo: {aspectRatio: 1, marginBottom: space.sm - 2},
+  // The hairline gives a white photo its edge.
+  photo: {
+    borderWidth: 1,
+    borderColor: palette.divider,
+    aspectRatio: 1,
+    marginBottom: space.sm - 2,
+  },
   overPhoto: {position: 'absolute', top: 0, width: '100%', aspectRatio: 1},
   price: {marginTop: 'auto', paddingTop: 2},
   heart: {position: 'absolute', top: 0, right: space.xs},

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button.jsx';
 import {EmptyState} from '../../components/EmptyState.jsx';
 import {PagedList} from '../../components/PagedList.jsx';
 import {RowsSkeleton} from '../../components/skeleton/Skeleton.jsx';
@@ -56,18 +55,7 @@ export function BookingList({query, header, order, empty}) {
     </>
   );
   const detail = openId ? (
-    <>
-      {!isWide && (
-        <Button
-          kind="link"
-          icon="arrow-left"
-          label={t('desk.inbox.backToList')}
-          onPress={() => setOpenId(null)}
-          style={styles.back}
-        />
-      )}
-      <BookingPanel bookingId={openId} />
-    </>
+    <BookingPanel bookingId={openId} />
   ) : (
     <EmptyState
       icon="gesture-tap"
@@ -77,12 +65,16 @@ export function BookingList({query, header, order, empty}) {
   );
   // Turning a tablet upright must not lose a reason that is being typed.
   return (
-    <SplitView list={list} detail={detail} keepsDetail={Boolean(openId)} />
+    <SplitView
+      list={list}
+      detail={detail}
+      openKey={openId}
+      onClose={() => setOpenId(null)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  back: {alignSelf: 'flex-start', marginHorizontal: space.gutter},
   order: {
     paddingHorizontal: space.gutter,
     paddingTop: space.md,

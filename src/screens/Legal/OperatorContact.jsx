@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
+import {AwaitedAbout} from '../../components/account/AwaitedAbout.jsx';
 import {Button} from '../../components/Button.jsx';
 import {CallButton} from '../../components/CallButton.jsx';
 import {Stack} from '../../components/Layout.jsx';
-import {ProblemNotice} from '../../components/Notice.jsx';
 import {Fact} from '../../components/Row.jsx';
 import {useToast} from '../../components/Toast.jsx';
 import {useAboutQuery} from '../../store/auth.js';
@@ -36,19 +36,13 @@ function Details({operator: {name, email, phone, address}}) {
 /** Who runs Ongi, and how to reach them. */
 export function OperatorContact() {
   const {t} = useTranslation();
-  const {data, error, refetch} = useAboutQuery();
+  const about = useAboutQuery();
   return (
     <Stack padded>
-      {data ? (
-        <Details operator={data.operator} />
+      {about.data ? (
+        <Details operator={about.data.operator} />
       ) : (
-        <ProblemNotice problem={error}>
-          <Button
-            kind="link"
-            label={t('account.contact.retry')}
-            onPress={refetch}
-          />
-        </ProblemNotice>
+        <AwaitedAbout query={about} retryLabel={t('account.contact.retry')} />
       )}
     </Stack>
   );

@@ -2,13 +2,13 @@ import {STATUSES} from '@ongi/rules/bookings/vocabulary';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button.jsx';
-import {Chip, ChipRow} from '../../components/Chip.jsx';
 import {EmptyState} from '../../components/EmptyState.jsx';
 import {useGoToTab} from '../../components/navigation.js';
 import {PagedList} from '../../components/PagedList.jsx';
 import {Screen} from '../../components/Screen.jsx';
 import {RowsSkeleton} from '../../components/skeleton/Skeleton.jsx';
 import {itemsOf, useBookingListQuery} from '../../store/bookings.js';
+import {ViewChips} from '../Admin/lists/ViewChips.jsx';
 import {BookingRow} from './BookingRow.jsx';
 import {ListHeader} from './ListHeader.jsx';
 
@@ -47,17 +47,13 @@ export default function MyBookings() {
   const hasRows = itemsOf(query.currentData).length > 0;
   return (
     <Screen title={t('common.tabs.MyBookings')}>
-      <ChipRow role="radiogroup" label={t('bookings.list.filter')}>
-        {[null, ...STATUSES].map(each => (
-          <Chip
-            key={each}
-            role="radio"
-            label={t(each ? `common.status.${each}` : 'common.all')}
-            selected={each === status}
-            onPress={() => setStatus(each)}
-          />
-        ))}
-      </ChipRow>
+      <ViewChips
+        label={t('bookings.list.filter')}
+        views={[null, ...STATUSES]}
+        current={status}
+        labelOf={each => t(each ? `common.status.${each}` : 'common.all')}
+        onSelect={setStatus}
+      />
       <PagedList
         key={status}
         query={query}

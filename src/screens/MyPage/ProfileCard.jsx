@@ -4,23 +4,21 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useWorldName} from '../../components/account/useWorldName.js';
+import {Avatar} from '../../components/Avatar.jsx';
 import {Band} from '../../components/Band.jsx';
 import {Button} from '../../components/Button.jsx';
 import {Divider, Inline, Stack} from '../../components/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, radius, space} from '../../theme.js';
 
-const AVATAR_SIZE = 64;
-
 function Detail({field, value}) {
   const {t} = useTranslation();
   return (
-    <Inline top gap="gutter">
+    <Inline wrap spread gap="xs">
       <Text color="caption">{t(`account.fields.${field}`)}</Text>
       <Text
         weight={value ? 'medium' : 'regular'}
         color={value ? 'heading' : 'caption'}
-        grow
         style={styles.value}>
         {value ?? t('account.notSet')}
       </Text>
@@ -33,15 +31,10 @@ export function ProfileCard({user}) {
   const navigation = useNavigation();
   const country = useWorldName(COUNTRIES, user.country);
   const language = useWorldName(LANGUAGES, user.preferredLanguage);
-  const [initial] = Array.from(user.displayName.toUpperCase());
   return (
     <Band style={styles.band}>
       <Inline gap="gutter">
-        <View aria-hidden style={styles.avatar}>
-          <Text variant="title" color="page" allowFontScaling={false}>
-            {initial}
-          </Text>
-        </View>
+        <Avatar large name={user.displayName} />
         <Stack gap="none" grow>
           <Text variant="eyebrow">{t(`account.roles.${user.role}`)}</Text>
           <Text variant="title" heading={2}>
@@ -74,19 +67,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingTop: space.lg,
   },
-  avatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: palette.brand,
-  },
   card: {
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: radius.control,
     backgroundColor: palette.page,
   },
-  value: {textAlign: 'right'},
+  value: {flexShrink: 1},
 });

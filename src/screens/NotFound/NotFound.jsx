@@ -1,5 +1,11 @@
 import {DeadEnd} from '../../components/DeadEnd.jsx';
 
 export default function NotFound() {
-  return <DeadEnd icon="compass-off-outline" titleKey="common.notFound" />;
+  return (
+    <DeadEnd
+      icon="compass-off-outline"
+      titleKey="common.notFound"
+      messageKey="common.notFoundHelp"
+    />
+  );
 }

@@ -1,9 +1,8 @@
 import {COUNTRIES, entryOf} from '@ongi/rules/accounts/world';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Avatar} from '../../components/Avatar.jsx';
 import {Inline, Stack} from '../../components/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
-import {palette, radius} from '../../theme.js';
 
 export function useAuthorName({name}) {
   const {t} = useTranslation();
@@ -14,14 +13,9 @@ export function useAuthorName({name}) {
 export function Author({author, children}) {
   const name = useAuthorName(author);
   const country = entryOf(COUNTRIES, author.country);
-  const [initial] = Array.from(name.toUpperCase());
   return (
     <Inline gap="md">
-      <View aria-hidden style={styles.disc}>
-        <Text variant="subtitle" color="brand" allowFontScaling={false}>
-          {initial}
-        </Text>
-      </View>
+      <Avatar name={name} />
       <Stack gap="none" grow>
         <Text weight="bold" color="heading" numberOfLines={1}>
           {name}
@@ -32,14 +26,3 @@ export function Author({author, children}) {
     </Inline>
   );
 }
-
-const styles = StyleSheet.create({
-  disc: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: palette.brandTint,
-  },
-});

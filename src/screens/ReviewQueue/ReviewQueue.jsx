@@ -2,13 +2,13 @@ import {MAX_QUEUE_SEARCH_LENGTH} from '@ongi/rules/reviews/limits';
 import {QUEUE_FILTERS} from '@ongi/rules/reviews/vocabulary';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipGroup} from '../../components/Chip.jsx';
 import {EmptyState} from '../../components/EmptyState.jsx';
-import {SearchField} from '../../components/forms/TextField.jsx';
 import {Divider, Stack} from '../../components/Layout.jsx';
 import {PagedList} from '../../components/PagedList.jsx';
 import {useSettled} from '../../components/useSettled.js';
 import {useReviewQueueInfiniteQuery} from '../../store/reviews.js';
+import {ListSearch} from '../Admin/lists/SearchedList.jsx';
+import {ViewChips} from '../Admin/lists/ViewChips.jsx';
 import {QueuedReview} from './QueuedReview.jsx';
 
 const renderReview = ({item}) => <QueuedReview review={item} />;
@@ -22,26 +22,19 @@ export function ReviewQueue() {
   const query = useReviewQueueInfiniteQuery({filter, search});
   return (
     <Stack gap="none" grow>
-      <Stack padded gap="sm">
-        <SearchField
-          label={t('reviews.queue.search')}
-          maxLength={MAX_QUEUE_SEARCH_LENGTH}
-          value={typed}
-          onChangeText={setTyped}
-        />
-        <ChipGroup role="radiogroup" label={t('reviews.queue.show')}>
-          {QUEUE_FILTERS.map(each => (
-            <Chip
-              key={each}
-              role="radio"
-              label={t(`reviews.queue.filters.${each}`)}
-              selected={each === filter}
-              onPress={() => setFilter(each)}
-            />
-          ))}
-        </ChipGroup>
-      </Stack>
-      <Divider />
+      <ListSearch
+        label={t('reviews.queue.search')}
+        maxLength={MAX_QUEUE_SEARCH_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <ViewChips
+        label={t('admin.show')}
+        views={QUEUE_FILTERS}
+        current={filter}
+        labelOf={each => t(`reviews.queue.filters.${each}`)}
+        onSelect={setFilter}
+      />
       <PagedList
         key={filter}
         query={query}

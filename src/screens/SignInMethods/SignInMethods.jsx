@@ -1,6 +1,7 @@
 import {refusalToUnlink, SIGN_IN_METHODS} from '@ongi/rules/accounts/methods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AwaitedProviders} from '../../components/account/AwaitedAbout.jsx';
 import {Intro} from '../../components/account/Intro.jsx';
 import {useProviderLogin} from '../../components/account/useProviderLogin.js';
 import {ConfirmSheet} from '../../components/ConfirmSheet.jsx';
@@ -38,11 +39,11 @@ function UnlinkSheet({method, onClose}) {
 function Methods({user, navigation}) {
   const {t} = useTranslation();
   const toast = useToast();
-  const {data: about} = useAboutQuery();
+  const about = useAboutQuery();
   const [link] = useLinkMethodMutation();
   const {withRecentSignIn, sheet} = useRecentSignIn();
   const [leaving, setLeaving] = useState(null);
-  const login = useProviderLogin(about?.providers, async proven => {
+  const login = useProviderLogin(about.data?.providers, async proven => {
     await withRecentSignIn(() => link(proven).unwrap());
     toast(
       t('account.linking.done', {
@@ -80,6 +81,7 @@ function Methods({user, navigation}) {
             />
           ),
         )}
+        <AwaitedProviders query={about} />
       </Stack>
       {user.methods.includes('email') && (
         <>

@@ -10,6 +10,7 @@ import {SearchField} from '../../components/forms/TextField.jsx';
 import {Stack} from '../../components/Layout.jsx';
 import {Screen} from '../../components/Screen.jsx';
 import {Text} from '../../components/Text.jsx';
+import {useSettled} from '../../components/useSettled.js';
 import {useServerNow} from '../../store/clock.js';
 import {
   useTodayInfiniteQuery,
@@ -23,7 +24,7 @@ export default function Today() {
   const language = useLanguage();
   const date = koreaDate(useServerNow());
   const [typed, setTyped] = useState('');
-  const search = typed.trim();
+  const search = useSettled(typed.trim());
   const today = useTodayInfiniteQuery({date});
   const matches = useVisitSearchInfiniteQuery({search}, {skip: !search});
 

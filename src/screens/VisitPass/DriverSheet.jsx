@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Divider, Stack} from '../../components/Layout.jsx';
 import {Sheet} from '../../components/Sheet.jsx';
 import {Text} from '../../components/Text.jsx';
+import {TIGHT_TEXT_SCALE} from '../../theme.js';
 
 /** The address, large enough to read from the front seat. */
 export function DriverSheet({place, onClose}) {
@@ -18,7 +19,7 @@ export function DriverSheet({place, onClose}) {
           variant="display"
           selectable
           lineBreakStrategyIOS="hangul-word"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           style={styles.address}>
           {localAddress(place)}
         </Text>

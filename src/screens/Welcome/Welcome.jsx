@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {AwaitedProviders} from '../../components/account/AwaitedAbout.jsx';
 import {ProviderButtons} from '../../components/account/ProviderButtons.jsx';
 import {useProviderLogin} from '../../components/account/useProviderLogin.js';
 import {Button} from '../../components/Button.jsx';
@@ -19,13 +20,13 @@ import {reasonToSignIn} from './reasons.js';
 
 function ProviderSignIn() {
   const {t} = useTranslation();
-  const {data: about} = useAboutQuery();
+  const about = useAboutQuery();
   const [signInWith] = useSignInWithMutation();
-  const login = useProviderLogin(about?.providers, proven =>
+  const login = useProviderLogin(about.data?.providers, proven =>
     signInWith(proven).unwrap(),
   );
   if (login.usable.length === 0) {
-    return null;
+    return <AwaitedProviders query={about} />;
   }
   return (
     <>

@@ -28,6 +28,7 @@ export default {
   roles: {traveler: 'Traveler', staff: 'Partner staff', curator: 'Curator'},
   methods: {email: 'E-mail', ...PROVIDER_NAMES},
   // Each provider prescribes the words on its button.
+  loadProviders: 'Load the other ways to sign in',
   signInWith: {
     apple: 'Sign in with Apple',
     kakao: 'Login with Kakao',

@@ -7,7 +7,6 @@ export default {
   hints,
   sheets: 'Import',
   show: 'Show',
-  backToList: 'Back to the list',
   choosePlace: 'Choose a place',
   saved: 'Saved',
   noChanges: 'No changes',

@@ -3,6 +3,7 @@ export default {
   wordmark: 'ongi',
   all: 'All',
   back: 'Back',
+  backToList: 'Back to the list',
   close: 'Close',
   clear: 'Clear',
   retry: 'Try again',
@@ -18,8 +19,7 @@ export default {
   updatedJustNow: 'Updated just now',
   updatedMinutesAgo: 'Updated {{amount}} min ago',
   updatedAt: 'Updated {{time}}',
-  offlineEmpty:
-    'This has not been saved on this device yet. Connect, then try again.',
+  offlineEmpty: 'Connect to the internet, then try again.',
   loadFailed: "We couldn't load this",
   notFound: "We couldn't find that",
   notFoundHelp: 'It may have been removed, or the link may be wrong.',

@@ -20,7 +20,6 @@ export default {
       emptyHelp: 'Completed and canceled bookings are kept here.',
     },
     curatorHelp: 'You answer here for the places that have no staff.',
-    backToList: 'Back to the list',
     pickOne: 'Pick a booking',
     pickOneHelp: 'Its details and your answer go here.',
     openAvailability: 'Open Availability',

@@ -115,7 +115,6 @@ export default {
   },
   queue: {
     search: 'Search by place',
-    show: 'Reviews to show',
     filters: {all: 'All', reported: 'Reported', hidden: 'Hidden'},
     empty: {
       all: 'No reviews yet',

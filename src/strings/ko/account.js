@@ -29,6 +29,7 @@ export default {
   },
   roles: {traveler: '여행자', staff: '매장 직원', curator: '큐레이터'},
   methods: {email: '이메일', ...providerNames},
+  loadProviders: '다른 로그인 방법 불러오기',
   signInWith: {
     apple: 'Apple로 로그인',
     kakao: '카카오 로그인',

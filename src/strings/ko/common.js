@@ -5,6 +5,7 @@ export default {
   wordmark: 'ongi',
   all: '전체',
   back: '뒤로',
+  backToList: '목록으로',
   close: '닫기',
   clear: '지우기',
   retry: '다시 시도',
@@ -20,8 +21,7 @@ export default {
   updatedJustNow: '방금 업데이트됨',
   updatedMinutesAgo: '{{amount}}분 전 업데이트됨',
   updatedAt: '{{time}} 기준',
-  offlineEmpty:
-    '이 기기에 저장된 내용이 없습니다. 인터넷에 연결한 뒤 다시 시도해 주세요.',
+  offlineEmpty: '인터넷에 연결한 뒤 다시 시도해 주세요.',
   loadFailed: '불러오지 못했습니다',
   notFound: '찾을 수 없습니다',
   notFoundHelp: '삭제되었거나 링크가 올바르지 않습니다.',

@@ -26,7 +26,6 @@ export default {
       emptyHelp: '완료되거나 취소된 예약은 여기에 보관됩니다.',
     },
     curatorHelp: '직원이 없는 매장의 요청은 여기에서 처리합니다.',
-    backToList: '목록으로',
     pickOne: '예약을 선택해 주세요',
     pickOneHelp: '여기에서 내용을 확인하고 바로 처리할 수 있습니다.',
     openAvailability: '휴무 관리로 이동',

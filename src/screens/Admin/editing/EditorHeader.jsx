@@ -15,13 +15,15 @@ export function EditorHeader({photo, title, status, action}) {
     <Band>
       <Inline gap="md" style={styles.header}>
         {!isShort && <Photo url={photo} style={styles.photo} />}
-        <Stack gap="xs" grow>
-          <Text variant="section" heading={2} numberOfLines={isShort ? 1 : 2}>
-            {title}
-          </Text>
-          {status}
-        </Stack>
-        {action}
+        <Inline wrap grow>
+          <Stack gap="xs" style={styles.name}>
+            <Text variant="section" heading={2} numberOfLines={isShort ? 1 : 2}>
+              {title}
+            </Text>
+            {status}
+          </Stack>
+          {action}
+        </Inline>
       </Inline>
     </Band>
   );
@@ -29,5 +31,7 @@ export function EditorHeader({photo, title, status, action}) {
 
 const styles = StyleSheet.create({
   header: {paddingHorizontal: space.gutter, paddingVertical: space.md},
+  // With less room than this, as large text leaves it, the action goes below.
+  name: {flexBasis: 140, flexGrow: 1},
   photo: {width: 52, height: 52},
 });

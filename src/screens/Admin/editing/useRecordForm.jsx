@@ -1,6 +1,7 @@
 import {mayAffectBookings} from '@ongi/rules/admin/affected';
 import {changesOf, mergeEdits, theirChanges} from '@ongi/rules/admin/edits';
 import {adminRefusals} from '@ongi/rules/admin/refusals';
+import {nanoid} from '@reduxjs/toolkit';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSchemaForm} from '../../../components/forms/useSchemaForm.js';
@@ -27,6 +28,8 @@ export function useRecordForm({
   const {question, ask} = useQuestion();
   const [findAffected] = useFindAffectedBookingsMutation();
   const [base, setBase] = useState(record);
+  // One key for the form's life, so adding again after a lost reply makes no twin.
+  const [retryKey] = useState(() => nanoid());
   const extraFields = useRef({});
   const form = useSchemaForm({schema, defaultValues: toInput(base), onSubmit});
   const {isDirty} = form.formState;
@@ -94,7 +97,9 @@ export function useRecordForm({
       return;
     }
     const {id, version} = base;
-    const {data, error} = await save(id ? {id, version, ...changes} : values);
+    const {data, error} = await save(
+      id ? {id, version, ...changes} : {...values, retryKey},
+    );
     if (error?.code === adminRefusals.staleEdit.code) {
       await mergeWith(error.current, changes);
     } else if (error) {

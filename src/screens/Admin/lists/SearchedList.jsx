@@ -11,6 +11,10 @@ import {space} from '../../../theme.js';
 import {sectionIcons} from '../sectionIcons.js';
 import {ViewChips} from './ViewChips.jsx';
 
+export const ListSearch = props => (
+  <SearchField {...props} style={styles.search} />
+);
+
 /** One of `lists`, under its search field and its views. */
 export function SearchedList({
   list: {section, useItems, ItemRow, views},
@@ -28,12 +32,11 @@ export function SearchedList({
     : `admin.${section}.empty.${view}`;
   return (
     <>
-      <SearchField
+      <ListSearch
         label={t(`admin.${section}.search`)}
         maxLength={MAX_SEARCH_LENGTH}
         value={typed}
         onChangeText={setTyped}
-        style={styles.search}
       />
       {views && (
         <ViewChips

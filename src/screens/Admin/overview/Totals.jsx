@@ -11,9 +11,9 @@ export function Totals({totals}) {
   const {t} = useTranslation();
   const isWide = useIsWide();
   return (
-    <Inline gap={isWide ? 'gutter' : 'sm'} style={styles.tiles}>
+    <Inline wrap gap={isWide ? 'gutter' : 'sm'} style={styles.tiles}>
       {MEASURES.map(measure => (
-        <Stack key={measure} accessible gap="xs" grow style={styles.tile}>
+        <Stack key={measure} accessible gap="xs" style={styles.tile}>
           <Text variant={isWide ? 'display' : 'section'} color="brand">
             {describeMeasure(t, measure, totals[measure])}
           </Text>
@@ -29,6 +29,8 @@ export function Totals({totals}) {
 const styles = StyleSheet.create({
   tiles: {alignItems: 'stretch', paddingHorizontal: space.gutter},
   tile: {
+    flexGrow: 1,
+    minWidth: '28%',
     padding: space.md,
     borderWidth: 1,
     borderColor: palette.border,
