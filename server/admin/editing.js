@@ -1,3 +1,4 @@
+import {hash, randomUUID} from 'node:crypto';
 import {adminProblems, adminRefusals} from '@ongi/rules/admin/refusals';
 import {wholeNumber} from '@ongi/rules/fields';
 import {found, invalidFields, Refusal} from '@ongi/rules/refusals';
@@ -23,6 +24,29 @@ export function explainTakenRef(error) {
     : error;
 }
 
+const lockRow = (tx, table, id) =>
+  tx.one(sql`select * from ${raw(table)} where id = ${id} for no key update`);
+
+export const updateRow = (tx, table, id, fields) =>
+  tx.one(sql`
+    update ${raw(table)} set ${assignments(fields)}, version = version + 1
+    where id = ${id} returning *`);
+
+/**
+ * The `id` for the row that a call adds. It follows from the Idempotency-Key, so a
+ * call that is sent again finds its `earlier` row, and updates that.
+ */
+export async function claimNewId(tx, table, {user, headers, body}) {
+  const key = headers['idempotency-key'] ?? randomUUID();
+  const sources = JSON.stringify([table, user.id, body.placeId, key]);
+  const id = hash('sha256', sources).replace(
+    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
+    '$1-$2-4$3-8$4-$5',
+  );
+  await tx.many(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`);
+  return {id, earlier: await lockRow(tx, table, id)};
+}
+
 /**
  * Changes one row of `table` and gives the record as `show(row)` reads it then.
  * `prepare(tx, row)` checks the edit and gives the fields to store. A `version`
@@ -31,19 +55,13 @@ export function explainTakenRef(error) {
 export async function editRecord(db, {table, id, version, prepare, show}) {
   const {row, isStale} = await db
     .transaction(async tx => {
-      const locked = found(
-        await tx.one(
-          sql`select * from ${raw(table)} where id = ${id} for no key update`,
-        ),
-      );
+      const locked = found(await lockRow(tx, table, id));
       if ((version ?? locked.version) !== locked.version) {
         return {row: locked, isStale: true};
       }
       const fields = await prepare(tx, locked);
       if (Object.keys(fields).length > 0) {
-        await tx.many(sql`
-          update ${raw(table)} set ${assignments(fields)}, version = version + 1
-          where id = ${id}`);
+        await updateRow(tx, table, id, fields);
       }
       return {row: locked, isStale: false};
     })

@@ -3,6 +3,7 @@ import {z} from '@ongi/rules/fields';
 import {coordinatesProblem} from '@ongi/rules/places/coordinates';
 import {placeSchema} from '@ongi/rules/places/schemas';
 import {found, invalidFields} from '@ongi/rules/refusals';
+import {retryHeaders} from '../bookings/retries.js';
 import {sql} from '../database/sql.js';
 import {idParams} from '../http/input.js';
 import {checkAttachable} from '../photos/store.js';
@@ -14,7 +15,13 @@ import {
   withHolidayDates,
 } from '../places/records.js';
 import {affectedBookings} from './affected.js';
-import {editOf, editRecord, explainTakenRef} from './editing.js';
+import {
+  claimNewId,
+  editOf,
+  editRecord,
+  explainTakenRef,
+  updateRow,
+} from './editing.js';
 import {alphabeticalPage, alphabeticalQuery} from './lists.js';
 import {placeMatches} from './search.js';
 
@@ -86,12 +93,18 @@ export default async function placeRoutes(app) {
 
   app.post('/admin/places', {
     config,
-    schema: {summary: 'Add a place', body: placeSchema},
-    async handler({user, body}, reply) {
-      const place = await db.transaction(async tx => {
-        await checkChanges(tx, {user, changes: body});
-        return insertPlace(tx, body).catch(explainTakenRef);
-      });
+    schema: {summary: 'Add a place', headers: retryHeaders, body: placeSchema},
+    async handler(request, reply) {
+      const {user, body} = request;
+      const place = await db
+        .transaction(async tx => {
+          const {id, earlier} = await claimNewId(tx, 'places', request);
+          await checkChanges(tx, {user, changes: body, place: earlier});
+          return earlier
+            ? updateRow(tx, 'places', id, storedPlaceFields(body))
+            : insertPlace(tx, {...body, id});
+        })
+        .catch(explainTakenRef);
       reply.code(201);
       return showWritten(place);
     },

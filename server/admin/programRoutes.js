@@ -3,15 +3,18 @@ import {adminProblems} from '@ongi/rules/admin/refusals';
 import {z} from '@ongi/rules/fields';
 import {programSchema} from '@ongi/rules/places/schemas';
 import {found, invalidFields} from '@ongi/rules/refusals';
+import {retryHeaders} from '../bookings/retries.js';
 import {sql} from '../database/sql.js';
 import {idParams} from '../http/input.js';
 import {insertProgram, programColumns} from '../places/records.js';
 import {affectedBookings} from './affected.js';
 import {
   checkPlaceExists,
+  claimNewId,
   editOf,
   editRecord,
   explainTakenRef,
+  updateRow,
 } from './editing.js';
 import {alphabeticalPage, alphabeticalQuery, placeLabel} from './lists.js';
 import {belongsToMatchingPlace, matches} from './search.js';
@@ -70,10 +73,22 @@ export default async function programRoutes(app) {
 
   app.post('/admin/programs', {
     config,
-    schema: {summary: 'Add a program to a place', body: programSchema},
-    async handler({body}, reply) {
+    schema: {
+      summary: 'Add a program to a place',
+      headers: retryHeaders,
+      body: programSchema,
+    },
+    async handler(request, reply) {
+      const {body} = request;
       await checkPlaceExists(db, body.placeId);
-      const program = await insertProgram(db, body).catch(explainTakenRef);
+      const program = await db
+        .transaction(async tx => {
+          const {id, earlier} = await claimNewId(tx, 'programs', request);
+          return earlier
+            ? updateRow(tx, 'programs', id, body)
+            : insertProgram(tx, {...body, id});
+        })
+        .catch(explainTakenRef);
       reply.code(201);
       return showWritten(program);
     },

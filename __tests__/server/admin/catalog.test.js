@@ -199,3 +199,26 @@ test('a preview shows an edit as travelers would see it, and saves nothing', asy
     place.name,
   );
 });
+
+test('adding again with the same key keeps one record, with what was typed since', async () => {
+  const [as, colleague] = [
+    await server.addCurator(),
+    await server.addCurator(),
+  ];
+  const headers = {'idempotency-key': 'one form'};
+  const {id: placeId} = await server.addPlace();
+  for (const [path, fields] of [
+    ['/admin/places', draft],
+    ['/admin/programs', {placeId, title: 'Tea'}],
+  ]) {
+    const add = (ref, user = as) =>
+      server.succeed('POST', path, {as: user, headers, body: {...fields, ref}});
+    const [first, twin] = await Promise.all([add('once'), add('once')]);
+    const later = await add('retyped');
+    assert.deepEqual(
+      [twin.id, later.id, later.ref],
+      [first.id, first.id, 'retyped'],
+    );
+    assert.notEqual((await add('theirs', colleague)).id, first.id);
+  }
+});
