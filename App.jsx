@@ -5,8 +5,8 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {ServerUrlContext} from './src/components/serverUrl.js';
-import {ToastHost} from './src/components/Toast.jsx';
+import {ServerUrlContext} from './src/components/hooks/serverUrl.js';
+import {ToastHost} from './src/components/overlays/Toast.jsx';
 import {DeviceContext} from './src/device/context.js';
 import {RootNavigator} from './src/navigators/RootNavigator.jsx';
 import {createStore} from './src/store/index.js';

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
-import {IconButton} from '../../src/components/IconButton.jsx';
-import {Tappable} from '../../src/components/Tappable.jsx';
+import {IconButton} from '../../src/components/controls/IconButton.jsx';
+import {Tappable} from '../../src/components/controls/Tappable.jsx';
 import {Text} from '../../src/components/Text.jsx';
 import {palette, space} from '../../src/theme.js';
 

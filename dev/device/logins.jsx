@@ -3,9 +3,9 @@ import axios from 'axios';
 import {createRef, useImperativeHandle, useState} from 'react';
 import {Modal, Platform, StyleSheet, View} from 'react-native';
 import {FullWindowOverlay} from 'react-native-screens';
-import {Button} from '../../src/components/Button.jsx';
-import {Stack} from '../../src/components/Layout.jsx';
-import {MenuRow} from '../../src/components/Row.jsx';
+import {Button} from '../../src/components/controls/Button.jsx';
+import {Stack} from '../../src/components/layout/Layout.jsx';
+import {MenuRow} from '../../src/components/layout/Row.jsx';
 import {Text} from '../../src/components/Text.jsx';
 import {palette, radius, space} from '../../src/theme.js';
 

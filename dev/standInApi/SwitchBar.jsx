@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Chip, ChipGroup} from '../../src/components/Chip.jsx';
+import {Chip, ChipGroup} from '../../src/components/controls/Chip.jsx';
 import {palette} from '../../src/theme.js';
 
 const LABELS = {

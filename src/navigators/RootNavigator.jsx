@@ -7,7 +7,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServerUrl} from '../components/serverUrl.js';
+import {useServerUrl} from '../components/hooks/serverUrl.js';
 import {useSession, useUser} from '../store/session.js';
 import {palette} from '../theme.js';
 import {linkingFor, stackNames, tabNames} from './links.js';

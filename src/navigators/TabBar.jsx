@@ -1,9 +1,9 @@
 import {languageOf} from '@ongi/rules/accounts/roles';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {CountBadge} from '../components/CountBadge.jsx';
+import {Tappable} from '../components/controls/Tappable.jsx';
 import {Icon} from '../components/Icon.jsx';
-import {Tappable} from '../components/Tappable.jsx';
+import {CountBadge} from '../components/marks/CountBadge.jsx';
 import {Text} from '../components/Text.jsx';
 import {useUser} from '../store/session.js';
 import {Language} from '../strings/Language.jsx';

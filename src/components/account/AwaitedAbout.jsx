@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../device/context.js';
 import {size} from '../../theme.js';
-import {Button} from '../Button.jsx';
-import {ProblemNotice} from '../Notice.jsx';
+import {Button} from '../controls/Button.jsx';
 import {Bone, Skeleton} from '../skeleton/Skeleton.jsx';
+import {ProblemNotice} from '../states/Notice.jsx';
 
 /** Stands where something from the server's settings will be, until those are here. */
 export function AwaitedAbout({query, retryLabel}) {

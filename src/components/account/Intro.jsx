@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {palette, radius, space} from '../../theme.js';
-import {Band} from '../Band.jsx';
 import {Icon} from '../Icon.jsx';
+import {Band} from '../layout/Band.jsx';
 import {Text} from '../Text.jsx';
 
 /** Opens a screen by saying, on the band, what it is for. */

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {palette, radius, size, space} from '../../theme.js';
-import {Stack} from '../Layout.jsx';
-import {ProblemNotice} from '../Notice.jsx';
-import {Tappable} from '../Tappable.jsx';
+import {Tappable} from '../controls/Tappable.jsx';
+import {Stack} from '../layout/Layout.jsx';
+import {ProblemNotice} from '../states/Notice.jsx';
 import {Text} from '../Text.jsx';
 import {MethodMark} from './MethodMark.jsx';
 

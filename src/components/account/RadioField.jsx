@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
-import {Choice} from '../Choice.jsx';
+import {Choice} from '../controls/Choice.jsx';
 import {FieldLabel, FieldProblem} from '../forms/TextField.jsx';
-import {Stack} from '../Layout.jsx';
+import {Stack} from '../layout/Layout.jsx';
 
 /** A form field that takes one of the keys of `labels`. */
 export function RadioField({form, name, label, labels}) {

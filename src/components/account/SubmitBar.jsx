@@ -1,6 +1,6 @@
-import {Button} from '../Button.jsx';
-import {ProblemNotice} from '../Notice.jsx';
-import {ActionBar} from '../Screen.jsx';
+import {Button} from '../controls/Button.jsx';
+import {ActionBar} from '../screen/Screen.jsx';
+import {ProblemNotice} from '../states/Notice.jsx';
 
 /** A form's pinned button, under the problem that belongs to no field. */
 export function SubmitBar({form, label}) {

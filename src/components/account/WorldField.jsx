@@ -6,8 +6,8 @@ import {FlatList, StyleSheet} from 'react-native';
 import {PickerBox} from '../forms/PickerBox.jsx';
 import {FieldLabel, FieldProblem, SearchField} from '../forms/TextField.jsx';
 import {Icon} from '../Icon.jsx';
-import {Stack} from '../Layout.jsx';
-import {MenuRow} from '../Row.jsx';
+import {Stack} from '../layout/Layout.jsx';
+import {MenuRow} from '../layout/Row.jsx';
 import {Text} from '../Text.jsx';
 import {useWorldName} from './useWorldName.js';
 

@@ -3,7 +3,7 @@ import {providerRefusals} from '@ongi/rules/accounts/refusals';
 import {Refusal} from '@ongi/rules/refusals';
 import {useState} from 'react';
 import {useDevice} from '../../device/context.js';
-import {useAttempt} from '../useAttempt.js';
+import {useAttempt} from '../hooks/useAttempt.js';
 
 /**
  * `start(provider)` runs its login and hands `{provider, proof}` to `onProof`,

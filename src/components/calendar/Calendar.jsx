@@ -7,9 +7,9 @@ import {StyleSheet, View} from 'react-native';
 import MonthGrid from 'react-native-calendars/src/calendar';
 import {useLanguage} from '../../strings/Language.jsx';
 import {palette, radius, space, TIGHT_TEXT_SCALE} from '../../theme.js';
-import {IconButton} from '../IconButton.jsx';
-import {Inline} from '../Layout.jsx';
-import {Tappable} from '../Tappable.jsx';
+import {IconButton} from '../controls/IconButton.jsx';
+import {Tappable} from '../controls/Tappable.jsx';
+import {Inline} from '../layout/Layout.jsx';
 import {Text} from '../Text.jsx';
 
 const SUNDAY_FIRST = ['sun', ...WEEKDAYS.slice(0, 6)];

@@ -5,8 +5,8 @@ import {
 } from '@ongi/rules/format';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../../strings/Language.jsx';
-import {Chip, ChipGroup} from '../Chip.jsx';
-import {Stack} from '../Layout.jsx';
+import {Chip, ChipGroup} from '../controls/Chip.jsx';
+import {Stack} from '../layout/Layout.jsx';
 import {Text} from '../Text.jsx';
 
 const PART_ENDS = {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../IconButton.jsx';
+import {IconButton} from '../controls/IconButton.jsx';
 import {TextField} from './TextField.jsx';
 
 /** A `TextField` bound to one field of a `useSchemaForm`. */

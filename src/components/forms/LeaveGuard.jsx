@@ -2,8 +2,8 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../device/context.js';
-import {ConfirmSheet} from '../ConfirmSheet.jsx';
-import {CoveredContext} from '../covered.js';
+import {ConfirmSheet} from '../overlays/ConfirmSheet.jsx';
+import {CoveredContext} from '../screen/covered.js';
 
 /**
  * Asks before unsaved input is lost. Render `question` in the screen, wrap any

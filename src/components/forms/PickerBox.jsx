@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {palette, radius, size, space} from '../../theme.js';
+import {Tappable} from '../controls/Tappable.jsx';
 import {Icon} from '../Icon.jsx';
-import {Sheet} from '../Sheet.jsx';
-import {Tappable} from '../Tappable.jsx';
+import {Sheet} from '../overlays/Sheet.jsx';
 import {Text} from '../Text.jsx';
 
 /** A field's box that opens a sheet. Its child gets `close` and gives the list to pick from. */

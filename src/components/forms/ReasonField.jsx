@@ -3,8 +3,8 @@ import {REASONS} from '@ongi/rules/bookings/vocabulary';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Choice} from '../Choice.jsx';
-import {Stack} from '../Layout.jsx';
+import {Choice} from '../controls/Choice.jsx';
+import {Stack} from '../layout/Layout.jsx';
 import {FieldLabel, FieldProblem, TextField} from './TextField.jsx';
 
 /**

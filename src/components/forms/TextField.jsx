@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
 import {useProblemText} from '../../strings/Language.jsx';
 import {palette, radius, size, space, textStyles} from '../../theme.js';
+import {IconButton} from '../controls/IconButton.jsx';
+import {useAnnouncement} from '../hooks/useAnnouncement.js';
 import {Icon} from '../Icon.jsx';
-import {IconButton} from '../IconButton.jsx';
-import {Inline, Stack} from '../Layout.jsx';
+import {Inline, Stack} from '../layout/Layout.jsx';
 import {MAX_TEXT_SCALE, Text} from '../Text.jsx';
-import {useAnnouncement} from '../useAnnouncement.js';
 
 /** The bordered box alone. Give it an `aria-label`. */
 export function InputBox({icon, trailing, invalid, onBlur, style, ...props}) {

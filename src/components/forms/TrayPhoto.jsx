@@ -2,11 +2,11 @@ import {Image} from 'expo-image';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {palette, radius, space} from '../../theme.js';
-import {DiscButton} from '../DiscButton.jsx';
+import {DiscButton} from '../controls/DiscButton.jsx';
 import {Icon} from '../Icon.jsx';
-import {Meter} from '../Meter.jsx';
-import {Photo} from '../Photo.jsx';
-import {Tag} from '../Tag.jsx';
+import {Meter} from '../marks/Meter.jsx';
+import {Tag} from '../marks/Tag.jsx';
+import {Photo} from '../photos/Photo.jsx';
 
 /** One square of a `PhotoTray`. */
 export function TrayPhoto({photo, number, isCover, onRemove, onMoveEarlier}) {

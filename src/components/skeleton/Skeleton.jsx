@@ -2,8 +2,8 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
 import {palette, radius, size} from '../../theme.js';
-import {Inline, Stack} from '../Layout.jsx';
-import {useProgress} from '../useProgress.js';
+import {useProgress} from '../hooks/useProgress.js';
+import {Inline, Stack} from '../layout/Layout.jsx';
 
 // A quick answer should not flash grey first.
 const SHOW_AFTER_MS = 100;

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {EmptyState} from '../../components/EmptyState.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {PagedList} from '../../components/PagedList.jsx';
+import {ViewChips} from '../../components/controls/ViewChips.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {PagedList} from '../../components/states/PagedList.jsx';
 import {useAdminFeedbackInfiniteQuery} from '../../store/admin.js';
 import {column, space} from '../../theme.js';
 import {FeedbackRow} from './lists/FeedbackRow.jsx';
-import {ViewChips} from './lists/ViewChips.jsx';
 import {sectionIcons} from './sectionIcons.js';
 
 const VIEWS = ['open', 'handled'];

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../components/Notice.jsx';
+import {Notice} from '../../components/states/Notice.jsx';
 import {useAdminSummaryQuery} from '../../store/admin.js';
 
 /** Shows once travelers can book in a year whose holidays the server does not know. */

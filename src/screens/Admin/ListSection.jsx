@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {EmptyState} from '../../components/EmptyState.jsx';
-import {ActionBar} from '../../components/Screen.jsx';
-import {SplitView, useIsWide} from '../../components/SplitView.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {SplitView, useIsWide} from '../../components/layout/SplitView.jsx';
+import {ActionBar} from '../../components/screen/Screen.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {NEW} from './editing/EditorScreen.jsx';
 import {useLeavePane} from './editing/paneGuard.js';
 import {SearchedList} from './lists/SearchedList.jsx';

@@ -1,7 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {CountBadge} from '../../components/CountBadge.jsx';
+import {Tappable} from '../../components/controls/Tappable.jsx';
 import {Icon} from '../../components/Icon.jsx';
-import {Tappable} from '../../components/Tappable.jsx';
+import {CountBadge} from '../../components/marks/CountBadge.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, radius, space} from '../../theme.js';
 import {sectionIcons} from './sectionIcons.js';

@@ -3,7 +3,7 @@ import {formatDate} from '@ongi/rules/format';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Calendar} from '../../components/calendar/Calendar.jsx';
-import {Chip, ChipGroup, toggled} from '../../components/Chip.jsx';
+import {Chip, ChipGroup, toggled} from '../../components/controls/Chip.jsx';
 import {useServerNow} from '../../store/clock.js';
 import {FieldFrame} from '../Admin/editing/ChipsField.jsx';
 

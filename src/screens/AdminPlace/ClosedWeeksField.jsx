@@ -2,8 +2,8 @@ import {WEEKS_OF_MONTH} from '@ongi/rules/places/vocabulary';
 import {WEEKDAYS} from '@ongi/rules/time';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipGroup, toggled} from '../../components/Chip.jsx';
-import {Stack} from '../../components/Layout.jsx';
+import {Chip, ChipGroup, toggled} from '../../components/controls/Chip.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 import {FieldFrame} from '../Admin/editing/ChipsField.jsx';
 

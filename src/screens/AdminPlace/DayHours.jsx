@@ -1,10 +1,10 @@
 import {timesOfDay} from '@ongi/rules/admin/forms';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button.jsx';
-import {Choice} from '../../components/Choice.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Choice} from '../../components/controls/Choice.jsx';
 import {FieldProblem, InputBox} from '../../components/forms/TextField.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, space} from '../../theme.js';
 

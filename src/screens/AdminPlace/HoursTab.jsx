@@ -1,8 +1,8 @@
 import {HOLIDAY_GROUPS, SLOT_MINUTES} from '@ongi/rules/places/vocabulary';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Choice} from '../../components/Choice.jsx';
-import {Divider} from '../../components/Layout.jsx';
+import {Choice} from '../../components/controls/Choice.jsx';
+import {Divider} from '../../components/layout/Layout.jsx';
 import {ChipsField} from '../Admin/editing/ChipsField.jsx';
 import {HolidayWarning} from '../Admin/HolidayWarning.jsx';
 import {ClosedDatesField} from './ClosedDatesField.jsx';

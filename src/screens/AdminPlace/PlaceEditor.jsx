@@ -1,6 +1,6 @@
 import {placeForm} from '@ongi/rules/admin/forms';
 import {useState} from 'react';
-import {Loaded} from '../../components/Loaded.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
 import {useAdminPlaceQuery} from '../../store/admin.js';
 import {NEW} from '../Admin/editing/EditorScreen.jsx';
 import {PlaceForm} from './PlaceForm.jsx';

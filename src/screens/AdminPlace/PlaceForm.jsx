@@ -1,11 +1,11 @@
 import {placeForm} from '@ongi/rules/admin/forms';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {ScrollBody} from '../../components/Screen.jsx';
-import {TextTabs} from '../../components/TextTabs.jsx';
-import {useToast} from '../../components/Toast.jsx';
-import {useAttempt} from '../../components/useAttempt.js';
+import {Button} from '../../components/controls/Button.jsx';
+import {TextTabs} from '../../components/controls/TextTabs.jsx';
+import {useAttempt} from '../../components/hooks/useAttempt.js';
+import {useToast} from '../../components/overlays/Toast.jsx';
+import {ScrollBody} from '../../components/screen/Screen.jsx';
 import {
   usePreviewPlaceMutation,
   useSaveAdminPlaceMutation,

@@ -1,8 +1,8 @@
 import {FACTS} from '@ongi/rules/places/vocabulary';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipGroup} from '../../components/Chip.jsx';
-import {Stack} from '../../components/Layout.jsx';
+import {Chip, ChipGroup} from '../../components/controls/Chip.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 import {FieldFrame} from '../Admin/editing/ChipsField.jsx';
 import {NamedField} from '../Admin/editing/NamedField.jsx';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Sheet} from '../../components/Sheet.jsx';
+import {Sheet} from '../../components/overlays/Sheet.jsx';
 import {PlacePage} from '../PlaceDetail/PlacePage.jsx';
 
 const PHONE_WIDTH = 430;

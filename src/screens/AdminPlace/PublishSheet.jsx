@@ -1,7 +1,7 @@
 import {checklistOf, gapsOf} from '@ongi/rules/admin/checklist';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../components/ConfirmSheet.jsx';
-import {MenuRow} from '../../components/Row.jsx';
+import {MenuRow} from '../../components/layout/Row.jsx';
+import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
 import {FullWidth} from '../Admin/lists/FullWidth.jsx';
 
 const tabOfItem = {

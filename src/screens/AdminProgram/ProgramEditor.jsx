@@ -1,5 +1,5 @@
 import {programForm} from '@ongi/rules/admin/forms';
-import {Loaded} from '../../components/Loaded.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
 import {useAdminProgramQuery} from '../../store/admin.js';
 import {NEW} from '../Admin/editing/EditorScreen.jsx';
 import {StartingPlace} from '../Admin/editing/StartingPlace.jsx';

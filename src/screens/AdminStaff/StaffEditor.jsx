@@ -1,4 +1,4 @@
-import {Loaded} from '../../components/Loaded.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
 import {useStaffMemberQuery} from '../../store/admin.js';
 import {NEW} from '../Admin/editing/EditorScreen.jsx';
 import {StartingPlace} from '../Admin/editing/StartingPlace.jsx';

@@ -1,13 +1,13 @@
 import {staffForm} from '@ongi/rules/admin/forms';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {ConfirmSheet} from '../../components/ConfirmSheet.jsx';
-import {Notice, ProblemNotice} from '../../components/Notice.jsx';
-import {Fact} from '../../components/Row.jsx';
-import {ScrollBody} from '../../components/Screen.jsx';
-import {useToast} from '../../components/Toast.jsx';
-import {useAttempt} from '../../components/useAttempt.js';
+import {Button} from '../../components/controls/Button.jsx';
+import {useAttempt} from '../../components/hooks/useAttempt.js';
+import {Fact} from '../../components/layout/Row.jsx';
+import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
+import {ScrollBody} from '../../components/screen/Screen.jsx';
+import {Notice, ProblemNotice} from '../../components/states/Notice.jsx';
 import {
   useRemoveStaffMutation,
   useSaveStaffMutation,

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Loaded} from '../../components/Loaded.jsx';
-import {Screen, ScrollBody} from '../../components/Screen.jsx';
+import {Screen, ScrollBody} from '../../components/screen/Screen.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
 import {useAvailabilityQuery} from '../../store/desk.js';
 import {ClosedDates} from './ClosedDates.jsx';
 import {PauseControl} from './PauseControl.jsx';

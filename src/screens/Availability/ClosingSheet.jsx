@@ -1,13 +1,13 @@
 import {formatDate} from '@ongi/rules/format';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {ConfirmSheet} from '../../components/ConfirmSheet.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Loaded} from '../../components/Loaded.jsx';
-import {Notice} from '../../components/Notice.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
 import {Bone, Skeleton} from '../../components/skeleton/Skeleton.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
+import {Notice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useToast} from '../../components/Toast.jsx';
 import {useClosingQuery, useSetClosedMutation} from '../../store/desk.js';
 import {size} from '../../theme.js';
 import {useDeskWords} from '../DeskBooking/useDeskWords.js';

@@ -1,10 +1,10 @@
-import {Band} from '../../components/Band.jsx';
-import {Button} from '../../components/Button.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {useAttempt} from '../../components/hooks/useAttempt.js';
 import {Icon} from '../../components/Icon.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Notice, ProblemNotice} from '../../components/Notice.jsx';
+import {Band} from '../../components/layout/Band.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Notice, ProblemNotice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useAttempt} from '../../components/useAttempt.js';
 import {useSetPausedMutation} from '../../store/desk.js';
 import {useDeskWords} from '../DeskBooking/useDeskWords.js';
 

@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {EmptyState} from '../../components/EmptyState.jsx';
-import {Divider, Stack} from '../../components/Layout.jsx';
-import {Loaded} from '../../components/Loaded.jsx';
-import {Notice, ProblemNotice} from '../../components/Notice.jsx';
-import {LazyList} from '../../components/PagedList.jsx';
-import {Screen} from '../../components/Screen.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {useAttempt} from '../../components/hooks/useAttempt.js';
+import {Divider, Stack} from '../../components/layout/Layout.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
+import {Screen} from '../../components/screen/Screen.jsx';
 import {RowsSkeleton} from '../../components/skeleton/Skeleton.jsx';
-import {useToast} from '../../components/Toast.jsx';
-import {useAttempt} from '../../components/useAttempt.js';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
+import {Notice, ProblemNotice} from '../../components/states/Notice.jsx';
+import {LazyList} from '../../components/states/PagedList.jsx';
 import {
   useBlockedAuthorsQuery,
   useUnblockAuthorMutation,

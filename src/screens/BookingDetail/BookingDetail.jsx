@@ -2,10 +2,10 @@ import {canMessageDesk} from '@ongi/rules/bookings/visit';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Stack} from '../../components/Layout.jsx';
-import {Loaded} from '../../components/Loaded.jsx';
-import {ProgramPreview} from '../../components/ProgramPreview.jsx';
-import {Screen, ScrollBody} from '../../components/Screen.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {ProgramPreview} from '../../components/places/ProgramPreview.jsx';
+import {Screen, ScrollBody} from '../../components/screen/Screen.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
 import {
   useBookingQuery,
   useMarkBookingSeenMutation,

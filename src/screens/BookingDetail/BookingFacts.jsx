@@ -1,7 +1,7 @@
 import {formatOptions} from '@ongi/rules/bookings/formatOptions';
 import {formatInstant} from '@ongi/rules/format';
 import {useTranslation} from 'react-i18next';
-import {Fact} from '../../components/Row.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
 
 export function BookingFacts({booking}) {
   const {t} = useTranslation();

@@ -3,13 +3,13 @@ import {travelerCancelSchema} from '@ongi/rules/bookings/schemas';
 import {REASON_CHOICES, reasonKeyOf} from '@ongi/rules/bookings/vocabulary';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
+import {Button} from '../../components/controls/Button.jsx';
 import {useLeaveGuard} from '../../components/forms/LeaveGuard.jsx';
 import {ReasonField} from '../../components/forms/ReasonField.jsx';
 import {useSchemaForm} from '../../components/forms/useSchemaForm.js';
-import {Notice, ProblemNotice} from '../../components/Notice.jsx';
-import {Fact} from '../../components/Row.jsx';
-import {Sheet} from '../../components/Sheet.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
+import {Sheet} from '../../components/overlays/Sheet.jsx';
+import {Notice, ProblemNotice} from '../../components/states/Notice.jsx';
 import {useCancelMyBookingMutation} from '../../store/bookings.js';
 import {useRetrySafe} from '../../store/useRetrySafe.js';
 

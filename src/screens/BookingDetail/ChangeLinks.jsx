@@ -1,8 +1,8 @@
 import {hasWaitingChange} from '@ongi/rules/bookings/request';
 import {formatInstant} from '@ongi/rules/format';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {Notice} from '../../components/Notice.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Notice} from '../../components/states/Notice.jsx';
 import {useBookingLinks} from './useBookingLinks.js';
 
 /** Leads from a booking to its waiting change of time, and from a change back. */

@@ -2,8 +2,8 @@ import {historyWithLapse} from '@ongi/rules/bookings/states';
 import {formatInstant} from '@ongi/rules/format';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Section} from '../../components/layout/Section.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, radius, space} from '../../theme.js';
 

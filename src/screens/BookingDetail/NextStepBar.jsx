@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {Inline} from '../../components/Layout.jsx';
-import {ProblemNotice} from '../../components/Notice.jsx';
-import {ActionBar} from '../../components/Screen.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Inline} from '../../components/layout/Layout.jsx';
+import {ActionBar} from '../../components/screen/Screen.jsx';
+import {ProblemNotice} from '../../components/states/Notice.jsx';
 import {ReviewButton} from '../ReviewEditor/ReviewButton.jsx';
 import {useBookingLinks} from './useBookingLinks.js';
 

@@ -2,7 +2,7 @@ import {trackOf} from '@ongi/rules/bookings/stages';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, radius, TIGHT_TEXT_SCALE} from '../../theme.js';
 

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {NewPasswordField} from '../../components/account/fields.jsx';
 import {MailedCodeSteps} from '../../components/account/MailedCodeSteps.jsx';
-import {Screen} from '../../components/Screen.jsx';
+import {Screen} from '../../components/screen/Screen.jsx';
 import {
   useRequestEmailCodeMutation,
   useSetEmailMutation,

@@ -1,14 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {Choice} from '../../components/Choice.jsx';
-import {Loaded} from '../../components/Loaded.jsx';
-import {Notice, ProblemNotice} from '../../components/Notice.jsx';
-import {Fact} from '../../components/Row.jsx';
-import {ActionBar, Screen, ScrollBody} from '../../components/Screen.jsx';
-import {Section} from '../../components/Section.jsx';
-import {useToast} from '../../components/Toast.jsx';
-import {useAttempt} from '../../components/useAttempt.js';
+import {Button} from '../../components/controls/Button.jsx';
+import {Choice} from '../../components/controls/Choice.jsx';
+import {useAttempt} from '../../components/hooks/useAttempt.js';
+import {Fact} from '../../components/layout/Row.jsx';
+import {Section} from '../../components/layout/Section.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
+import {
+  ActionBar,
+  Screen,
+  ScrollBody,
+} from '../../components/screen/Screen.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
+import {Notice, ProblemNotice} from '../../components/states/Notice.jsx';
 import {
   useDeleteAccountMutation,
   useDeletionPreviewQuery,

@@ -1,12 +1,12 @@
 import {deskGroupOf, hasStarted} from '@ongi/rules/bookings/states';
 import {visitsAround} from '@ongi/rules/desk/visits';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button.jsx';
-import {Inline} from '../../components/Layout.jsx';
-import {ProblemNotice} from '../../components/Notice.jsx';
-import {ActionBar} from '../../components/Screen.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {useAttempt} from '../../components/hooks/useAttempt.js';
+import {Inline} from '../../components/layout/Layout.jsx';
+import {ActionBar} from '../../components/screen/Screen.jsx';
+import {ProblemNotice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useAttempt} from '../../components/useAttempt.js';
 import {useAnswer} from './useAnswer.js';
 import {useDeskWords} from './useDeskWords.js';
 

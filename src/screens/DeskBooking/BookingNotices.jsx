@@ -1,11 +1,11 @@
 import {formatInstant} from '@ongi/rules/format';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Notice} from '../../components/Notice.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {useReasonText} from '../../components/hooks/useReasonText.js';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {Notice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useReasonText} from '../../components/useReasonText.js';
 import {space} from '../../theme.js';
 import {useDeskWords} from './useDeskWords.js';
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components/Screen.jsx';
+import {Screen} from '../../components/screen/Screen.jsx';
 import {BookingPanel} from './BookingPanel.jsx';
 
 export default function DeskBooking({route}) {

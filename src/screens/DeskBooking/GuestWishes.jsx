@@ -1,9 +1,9 @@
 import {PREFERENCE_GROUPS} from '@ongi/rules/bookings/vocabulary';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Section} from '../../components/Section.jsx';
-import {Tag} from '../../components/Tag.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Section} from '../../components/layout/Section.jsx';
+import {Tag} from '../../components/marks/Tag.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, space} from '../../theme.js';
 

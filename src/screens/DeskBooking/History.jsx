@@ -1,6 +1,6 @@
 import {timeAt} from '@ongi/rules/bookings/slots';
-import {Fact} from '../../components/Row.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
+import {Section} from '../../components/layout/Section.jsx';
 import {useDeskWords} from './useDeskWords.js';
 
 const iconOfKind = {

@@ -1,11 +1,11 @@
 import {reasonKeyOf} from '@ongi/rules/bookings/vocabulary';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
+import {Button} from '../../components/controls/Button.jsx';
 import {useLeaveGuard} from '../../components/forms/LeaveGuard.jsx';
 import {ReasonField} from '../../components/forms/ReasonField.jsx';
-import {ProblemNotice} from '../../components/Notice.jsx';
-import {Sheet} from '../../components/Sheet.jsx';
+import {Sheet} from '../../components/overlays/Sheet.jsx';
+import {ProblemNotice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
 
 /** Asks why a booking ends. `children` are the form's other fields, and `summary` stays above the button. */

@@ -1,10 +1,10 @@
 import {endOf, timesOf} from '@ongi/rules/bookings/slots';
 import {visitsAround} from '@ongi/rules/desk/visits';
 import {koreaTime} from '@ongi/rules/time';
-import {Choice} from '../../components/Choice.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Fact} from '../../components/Row.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Choice} from '../../components/controls/Choice.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
+import {Section} from '../../components/layout/Section.jsx';
 import {useDeskWords} from './useDeskWords.js';
 
 const MAX_VISITS_LISTED = 3;

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../components/Toast.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
 import {useAnswerBookingMutation} from '../../store/desk.js';
 import {useRetrySafe} from '../../store/useRetrySafe.js';
 

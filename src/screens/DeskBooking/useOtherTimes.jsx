@@ -4,12 +4,12 @@ import {formatDate} from '@ongi/rules/format';
 import {addDays, instantOf, koreaDate} from '@ongi/rules/time';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {Button} from '../../components/Button.jsx';
 import {Calendar} from '../../components/calendar/Calendar.jsx';
 import {SlotChips} from '../../components/calendar/SlotChips.jsx';
-import {Chip, ChipGroup} from '../../components/Chip.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Chip, ChipGroup} from '../../components/controls/Chip.jsx';
 import {FieldProblem} from '../../components/forms/TextField.jsx';
-import {Stack} from '../../components/Layout.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useDeskWords} from './useDeskWords.js';
 

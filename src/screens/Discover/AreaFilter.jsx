@@ -1,7 +1,7 @@
 import {areasOf, byFrequency} from '@ongi/rules/places/cards';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, toggled} from '../../components/Chip.jsx';
+import {Chip, toggled} from '../../components/controls/Chip.jsx';
 import {FilterGroup} from './FilterGroup.jsx';
 
 const AREAS_AT_FIRST = 6;

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow, toggled} from '../../components/Chip.jsx';
+import {Chip, ChipRow, toggled} from '../../components/controls/Chip.jsx';
 
 const ValueChip = memo(function ChipOfValue({
   filter,

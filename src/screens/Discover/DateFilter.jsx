@@ -3,10 +3,10 @@ import {formatDate} from '@ongi/rules/format';
 import {addDays, koreaDate} from '@ongi/rules/time';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../components/Chip.jsx';
-import {lazyPart} from '../../components/lazyPart.jsx';
-import {Notice} from '../../components/Notice.jsx';
+import {Chip} from '../../components/controls/Chip.jsx';
 import {Bone, Skeleton} from '../../components/skeleton/Skeleton.jsx';
+import {lazyPart} from '../../components/states/lazyPart.jsx';
+import {Notice} from '../../components/states/Notice.jsx';
 import {useServerNow} from '../../store/clock.js';
 import {FilterGroup} from './FilterGroup.jsx';
 

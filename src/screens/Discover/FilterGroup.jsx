@@ -1,5 +1,5 @@
-import {ChipGroup} from '../../components/Chip.jsx';
-import {Stack} from '../../components/Layout.jsx';
+import {ChipGroup} from '../../components/controls/Chip.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 
 export function FilterGroup({title, role, children}) {

@@ -1,9 +1,9 @@
 import {CATEGORIES, CONCERNS} from '@ongi/rules/places/vocabulary';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Band} from '../../components/Band.jsx';
+import {useAnnouncement} from '../../components/hooks/useAnnouncement.js';
+import {Band} from '../../components/layout/Band.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useAnnouncement} from '../../components/useAnnouncement.js';
 import {space} from '../../theme.js';
 import {ChoiceChips} from './ChoiceChips.jsx';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {EmptyState} from '../../components/EmptyState.jsx';
-import {Loaded} from '../../components/Loaded.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
 import {GridSkeleton} from './PlaceGrid.jsx';
 
 /** Says why the grid is empty. */

@@ -2,9 +2,9 @@ import {kilometersTo} from '@ongi/rules/places/distance';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useDeferredValue, useMemo} from 'react';
 import {Keyboard, StyleSheet, useWindowDimensions} from 'react-native';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {LazyList} from '../../components/PagedList.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
 import {Bone, Skeleton} from '../../components/skeleton/Skeleton.jsx';
+import {LazyList} from '../../components/states/PagedList.jsx';
 import {size, space} from '../../theme.js';
 import {PlaceCard} from './PlaceCard.jsx';
 

@@ -2,10 +2,10 @@ import {SORTS} from '@ongi/rules/places/filter';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button.jsx';
-import {Choice} from '../../components/Choice.jsx';
-import {Notice} from '../../components/Notice.jsx';
-import {Sheet} from '../../components/Sheet.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Choice} from '../../components/controls/Choice.jsx';
+import {Sheet} from '../../components/overlays/Sheet.jsx';
+import {Notice} from '../../components/states/Notice.jsx';
 import {useDevice} from '../../device/context.js';
 
 export function SortSheet({sort, locate, onChoose, onClose}) {

@@ -10,7 +10,7 @@ import {RadioField} from '../../components/account/RadioField.jsx';
 import {SubmitBar} from '../../components/account/SubmitBar.jsx';
 import {WorldField} from '../../components/account/WorldField.jsx';
 import {FormField} from '../../components/forms/FormField.jsx';
-import {Screen, ScrollBody} from '../../components/Screen.jsx';
+import {Screen, ScrollBody} from '../../components/screen/Screen.jsx';
 import {useUpdateProfileMutation} from '../../store/account.js';
 import {useUser} from '../../store/session.js';
 import {useSettingsForm} from '../MyPage/useSettingsForm.js';

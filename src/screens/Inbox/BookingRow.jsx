@@ -7,12 +7,12 @@ import {
   isAfterMidnight,
 } from '@ongi/rules/format';
 import {StyleSheet} from 'react-native';
+import {useReasonText} from '../../components/hooks/useReasonText.js';
 import {Icon} from '../../components/Icon.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Row} from '../../components/Row.jsx';
-import {StatusTag, Tag} from '../../components/Tag.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Row} from '../../components/layout/Row.jsx';
+import {StatusTag, Tag} from '../../components/marks/Tag.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useReasonText} from '../../components/useReasonText.js';
 import {useUser} from '../../store/session.js';
 import {palette, radius, space} from '../../theme.js';
 import {useDeskWords} from '../DeskBooking/useDeskWords.js';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {useGoToTab} from '../../components/navigation.js';
-import {Notice} from '../../components/Notice.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {useGoToTab} from '../../components/screen/navigation.js';
+import {Notice} from '../../components/states/Notice.jsx';
 import {useAvailabilityQuery} from '../../store/desk.js';
 
 /** A pause that one shift forgets would look to the next like a quiet day. */

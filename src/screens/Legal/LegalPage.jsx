@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Intro} from '../../components/account/Intro.jsx';
-import {Screen, ScrollBody} from '../../components/Screen.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Section} from '../../components/layout/Section.jsx';
+import {Screen, ScrollBody} from '../../components/screen/Screen.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useLanguage} from '../../strings/Language.jsx';
 import {OperatorContact} from './OperatorContact.jsx';

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {AwaitedAbout} from '../../components/account/AwaitedAbout.jsx';
-import {Button} from '../../components/Button.jsx';
-import {CallButton} from '../../components/CallButton.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Fact} from '../../components/Row.jsx';
-import {useToast} from '../../components/Toast.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {CallButton} from '../../components/controls/CallButton.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
 import {useAboutQuery} from '../../store/auth.js';
 
 function Details({operator: {name, email, phone, address}}) {

@@ -5,10 +5,10 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Photo} from '../../components/Photo.jsx';
-import {Row} from '../../components/Row.jsx';
-import {StatusTag, Tag} from '../../components/Tag.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Row} from '../../components/layout/Row.jsx';
+import {StatusTag, Tag} from '../../components/marks/Tag.jsx';
+import {Photo} from '../../components/photos/Photo.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, radius, space} from '../../theme.js';
 

@@ -1,14 +1,14 @@
 import {STATUSES} from '@ongi/rules/bookings/vocabulary';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {EmptyState} from '../../components/EmptyState.jsx';
-import {useGoToTab} from '../../components/navigation.js';
-import {PagedList} from '../../components/PagedList.jsx';
-import {Screen} from '../../components/Screen.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {ViewChips} from '../../components/controls/ViewChips.jsx';
+import {useGoToTab} from '../../components/screen/navigation.js';
+import {Screen} from '../../components/screen/Screen.jsx';
 import {RowsSkeleton} from '../../components/skeleton/Skeleton.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {PagedList} from '../../components/states/PagedList.jsx';
 import {itemsOf, useBookingListQuery} from '../../store/bookings.js';
-import {ViewChips} from '../Admin/lists/ViewChips.jsx';
 import {BookingRow} from './BookingRow.jsx';
 import {ListHeader} from './ListHeader.jsx';
 

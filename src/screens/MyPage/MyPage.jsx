@@ -1,9 +1,9 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button.jsx';
-import {MenuRow} from '../../components/Row.jsx';
-import {Screen, ScrollBody} from '../../components/Screen.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {MenuRow} from '../../components/layout/Row.jsx';
+import {Screen, ScrollBody} from '../../components/screen/Screen.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useProfileQuery} from '../../store/account.js';
 import {useUser} from '../../store/session.js';

@@ -4,10 +4,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useWorldName} from '../../components/account/useWorldName.js';
-import {Avatar} from '../../components/Avatar.jsx';
-import {Band} from '../../components/Band.jsx';
-import {Button} from '../../components/Button.jsx';
-import {Divider, Inline, Stack} from '../../components/Layout.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Band} from '../../components/layout/Band.jsx';
+import {Divider, Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Avatar} from '../../components/marks/Avatar.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, radius, space} from '../../theme.js';
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {ConfirmSheet} from '../../components/ConfirmSheet.jsx';
-import {MenuRow} from '../../components/Row.jsx';
+import {MenuRow} from '../../components/layout/Row.jsx';
+import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
 import {signedOut} from '../../store/session.js';
 
 export function SignOutRow() {

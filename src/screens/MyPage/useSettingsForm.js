@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useLeaveGuard} from '../../components/forms/LeaveGuard.jsx';
 import {useSchemaForm} from '../../components/forms/useSchemaForm.js';
-import {useToast} from '../../components/Toast.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
 
 /**
  * The form of a screen under My Page. Once `save` has worked, it goes back and

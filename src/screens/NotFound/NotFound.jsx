@@ -1,4 +1,4 @@
-import {DeadEnd} from '../../components/DeadEnd.jsx';
+import {DeadEnd} from '../../components/screen/DeadEnd.jsx';
 
 export default function NotFound() {
   return (

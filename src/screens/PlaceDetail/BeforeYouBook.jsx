@@ -1,7 +1,7 @@
 import {FACTS} from '@ongi/rules/places/vocabulary';
 import {useTranslation} from 'react-i18next';
-import {Fact} from '../../components/Row.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
+import {Section} from '../../components/layout/Section.jsx';
 
 const iconOfFact = {
   admits: 'account-group-outline',

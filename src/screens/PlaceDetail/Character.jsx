@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Stack} from '../../components/Layout.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 import {FeatureBand, FeatureList} from './FeatureBand.jsx';
 

@@ -3,7 +3,7 @@ import {upcomingClosures} from '@ongi/rules/places/schedule';
 import {WEEKS_OF_MONTH} from '@ongi/rules/places/vocabulary';
 import {WEEKDAYS} from '@ongi/rules/time';
 import {useTranslation} from 'react-i18next';
-import {Fact} from '../../components/Row.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
 
 const MAX_DATES_SHOWN = 8;
 

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Band} from '../../components/Band.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Fact} from '../../components/Row.jsx';
+import {Band} from '../../components/layout/Band.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, radius, space} from '../../theme.js';
 

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {DiscButton} from '../../components/DiscButton.jsx';
-import {Inline} from '../../components/Layout.jsx';
-import {PhotoPager} from '../../components/pager/PhotoPager.jsx';
-import {PhotoViewer} from '../../components/PhotoViewer.jsx';
-import {useIsWide} from '../../components/SplitView.jsx';
+import {DiscButton} from '../../components/controls/DiscButton.jsx';
+import {Inline} from '../../components/layout/Layout.jsx';
+import {useIsWide} from '../../components/layout/SplitView.jsx';
+import {PhotoPager} from '../../components/photos/PhotoPager.jsx';
+import {PhotoViewer} from '../../components/photos/PhotoViewer.jsx';
 import {palette, radius, space} from '../../theme.js';
 
 export const useCoverShape = () => ({

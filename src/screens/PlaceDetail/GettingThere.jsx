@@ -1,10 +1,10 @@
 import {mapLinks} from '@ongi/rules/places/mapLinks';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {OpenInMaps} from '../../components/OpenInMaps.jsx';
-import {Photo} from '../../components/Photo.jsx';
-import {Fact} from '../../components/Row.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
+import {Section} from '../../components/layout/Section.jsx';
+import {Photo} from '../../components/photos/Photo.jsx';
+import {OpenInMaps} from '../../components/places/OpenInMaps.jsx';
 import {Text} from '../../components/Text.jsx';
 import {PinCard} from './PinCard.jsx';
 

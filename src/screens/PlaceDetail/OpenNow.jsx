@@ -2,7 +2,7 @@ import {formatSlot} from '@ongi/rules/format';
 import {openState} from '@ongi/rules/places/schedule';
 import {koreaDate} from '@ongi/rules/time';
 import {useTranslation} from 'react-i18next';
-import {Fact} from '../../components/Row.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useServerNow} from '../../store/clock.js';
 

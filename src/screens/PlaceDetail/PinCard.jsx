@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, radius} from '../../theme.js';
 

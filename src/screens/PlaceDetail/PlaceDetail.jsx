@@ -1,9 +1,9 @@
 import {cardOf} from '@ongi/rules/places/cards';
 import {koreaDate} from '@ongi/rules/time';
-import {Stack} from '../../components/Layout.jsx';
-import {Loaded} from '../../components/Loaded.jsx';
-import {Screen} from '../../components/Screen.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {Screen} from '../../components/screen/Screen.jsx';
 import {Bone, Skeleton} from '../../components/skeleton/Skeleton.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
 import {useServerNow} from '../../store/clock.js';
 import {useRoutedPlaceQuery} from '../../store/places.js';
 import {SaveButton} from '../SavedPlaces/SaveButton.jsx';

@@ -1,11 +1,11 @@
 import {useDeferredValue, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button.jsx';
-import {ActionBar, ScrollBody} from '../../components/Screen.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {useReducedMotion} from '../../components/hooks/useReducedMotion.js';
+import {Section} from '../../components/layout/Section.jsx';
+import {ActionBar, ScrollBody} from '../../components/screen/Screen.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useReducedMotion} from '../../components/useReducedMotion.js';
 import {RatingsBlock} from '../PlaceReviews/RatingsBlock.jsx';
 import {BeforeYouBook} from './BeforeYouBook.jsx';
 import {Character} from './Character.jsx';

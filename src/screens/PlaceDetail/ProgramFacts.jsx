@@ -1,8 +1,8 @@
 import {formatDuration, formatPrice} from '@ongi/rules/format';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '../../components/Icon.jsx';
-import {Inline} from '../../components/Layout.jsx';
-import {Tag} from '../../components/Tag.jsx';
+import {Inline} from '../../components/layout/Layout.jsx';
+import {Tag} from '../../components/marks/Tag.jsx';
 import {Text} from '../../components/Text.jsx';
 
 export function PriceAndDuration({program}) {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../components/IconButton.jsx';
-import {useServerUrl} from '../../components/serverUrl.js';
-import {useToast} from '../../components/Toast.jsx';
+import {IconButton} from '../../components/controls/IconButton.jsx';
+import {useServerUrl} from '../../components/hooks/serverUrl.js';
+import {useToast} from '../../components/overlays/Toast.jsx';
 import {useDevice} from '../../device/context.js';
 
 /** The link opens the place in a browser, so its reader needs no app. */

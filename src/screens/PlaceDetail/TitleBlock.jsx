@@ -1,10 +1,10 @@
 import {hasHours} from '@ongi/rules/places/hours';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Fact} from '../../components/Row.jsx';
-import {Tag} from '../../components/Tag.jsx';
-import {Tappable} from '../../components/Tappable.jsx';
+import {Tappable} from '../../components/controls/Tappable.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
+import {Tag} from '../../components/marks/Tag.jsx';
 import {Text} from '../../components/Text.jsx';
 import {space} from '../../theme.js';
 import {OpenNow} from './OpenNow.jsx';

@@ -1,7 +1,7 @@
 import {COUNTRIES, entryOf} from '@ongi/rules/accounts/world';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../components/Avatar.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Avatar} from '../../components/marks/Avatar.jsx';
 import {Text} from '../../components/Text.jsx';
 
 export function useAuthorName({name}) {

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Inline} from '../../components/Layout.jsx';
-import {Photo} from '../../components/Photo.jsx';
-import {PhotoViewer} from '../../components/PhotoViewer.jsx';
-import {useIsWide} from '../../components/SplitView.jsx';
-import {Tappable} from '../../components/Tappable.jsx';
+import {Tappable} from '../../components/controls/Tappable.jsx';
+import {Inline} from '../../components/layout/Layout.jsx';
+import {useIsWide} from '../../components/layout/SplitView.jsx';
+import {Photo} from '../../components/photos/Photo.jsx';
+import {PhotoViewer} from '../../components/photos/PhotoViewer.jsx';
 import {space} from '../../theme.js';
 
 /** Thumbnails that open full screen. They scroll through the gutters, or wrap in a wide window. */

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon} from '../../components/Icon.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Meter} from '../../components/Meter.jsx';
-import {Stars} from '../../components/Stars.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Meter} from '../../components/marks/Meter.jsx';
+import {Stars} from '../../components/marks/Stars.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useIsBlocked} from '../../store/reviews.js';
 import {PhotoStrip} from './PhotoStrip.jsx';

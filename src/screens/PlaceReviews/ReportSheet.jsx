@@ -2,11 +2,11 @@ import {REPORT_REASONS} from '@ongi/rules/reviews/vocabulary';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Choice} from '../../components/Choice.jsx';
-import {ConfirmSheet} from '../../components/ConfirmSheet.jsx';
-import {Stack} from '../../components/Layout.jsx';
+import {Choice} from '../../components/controls/Choice.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useToast} from '../../components/Toast.jsx';
 import {
   useBlockAuthorMutation,
   useReportReviewMutation,

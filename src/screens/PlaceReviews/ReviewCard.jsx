@@ -1,7 +1,7 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../components/IconButton.jsx';
-import {Stack} from '../../components/Layout.jsx';
+import {IconButton} from '../../components/controls/IconButton.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
 import {useUser} from '../../store/session.js';
 import {Author, useAuthorName} from './Author.jsx';
 import {ReportSheet} from './ReportSheet.jsx';

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Stack} from '../../components/Layout.jsx';
-import {Photo} from '../../components/Photo.jsx';
-import {MenuRow} from '../../components/Row.jsx';
-import {ScrollBody} from '../../components/Screen.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {MenuRow} from '../../components/layout/Row.jsx';
+import {Section} from '../../components/layout/Section.jsx';
+import {Photo} from '../../components/photos/Photo.jsx';
+import {ScrollBody} from '../../components/screen/Screen.jsx';
 import {Text} from '../../components/Text.jsx';
 import {FeatureBand, FeatureList} from '../PlaceDetail/FeatureBand.jsx';
 import {ConcernTags, PriceAndDuration} from '../PlaceDetail/ProgramFacts.jsx';

@@ -2,8 +2,8 @@ import {mayAccess} from '@ongi/rules/accounts/roles';
 import {offerRefusal} from '@ongi/rules/bookings/slots';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {ActionBar} from '../../components/Screen.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {ActionBar} from '../../components/screen/Screen.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useUser} from '../../store/session.js';
 

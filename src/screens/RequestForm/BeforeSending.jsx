@@ -1,9 +1,9 @@
 import {formatPrice} from '@ongi/rules/format';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Band} from '../../components/Band.jsx';
-import {Fact} from '../../components/Row.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Band} from '../../components/layout/Band.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
+import {Section} from '../../components/layout/Section.jsx';
 
 export function BeforeSending({form, offer: {place, program}, outlook}) {
   const {t} = useTranslation();

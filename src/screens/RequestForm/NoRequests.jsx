@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {EmptyState} from '../../components/EmptyState.jsx';
-import {useGoToTab} from '../../components/navigation.js';
+import {Button} from '../../components/controls/Button.jsx';
+import {useGoToTab} from '../../components/screen/navigation.js';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
 
 /** Stands in for the form when no request can be sent. */
 export function NoRequests({refusal, original}) {

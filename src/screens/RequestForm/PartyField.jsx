@@ -1,8 +1,8 @@
 import {MAX_PARTY_SIZE} from '@ongi/rules/bookings/limits';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipGroup} from '../../components/Chip.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Chip, ChipGroup} from '../../components/controls/Chip.jsx';
+import {Section} from '../../components/layout/Section.jsx';
 
 const SIZES = Array.from({length: MAX_PARTY_SIZE}, (_, index) => index + 1);
 

@@ -3,12 +3,12 @@ import {MAX_NOTE_LENGTH} from '@ongi/rules/bookings/limits';
 import {PREFERENCE_GROUPS} from '@ongi/rules/bookings/vocabulary';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipGroup} from '../../components/Chip.jsx';
-import {Choice} from '../../components/Choice.jsx';
+import {Chip, ChipGroup} from '../../components/controls/Chip.jsx';
+import {Choice} from '../../components/controls/Choice.jsx';
 import {FormField} from '../../components/forms/FormField.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Notice} from '../../components/Notice.jsx';
-import {FoldingSection} from '../../components/Section.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {FoldingSection} from '../../components/layout/Section.jsx';
+import {Notice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
 
 function Preferences({form, place}) {

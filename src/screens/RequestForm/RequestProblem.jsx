@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {ProblemNotice} from '../../components/Notice.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {ProblemNotice} from '../../components/states/Notice.jsx';
 
 /** Why a request was refused, with the way to the booking that the refusal names. */
 export function RequestProblem({problem}) {

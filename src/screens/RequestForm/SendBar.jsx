@@ -3,10 +3,10 @@ import {formatOptions} from '@ongi/rules/bookings/formatOptions';
 import {formatDate} from '@ongi/rules/format';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Notice} from '../../components/Notice.jsx';
-import {ActionBar} from '../../components/Screen.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {ActionBar} from '../../components/screen/Screen.jsx';
+import {Notice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
 import {RequestProblem} from './RequestProblem.jsx';
 

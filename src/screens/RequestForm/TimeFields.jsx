@@ -8,9 +8,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Calendar} from '../../components/calendar/Calendar.jsx';
 import {SlotChips} from '../../components/calendar/SlotChips.jsx';
-import {IconButton} from '../../components/IconButton.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Section} from '../../components/Section.jsx';
+import {IconButton} from '../../components/controls/IconButton.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Section} from '../../components/layout/Section.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, space} from '../../theme.js';
 

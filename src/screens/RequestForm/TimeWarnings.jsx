@@ -4,8 +4,8 @@ import {formatSlot} from '@ongi/rules/format';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Stack} from '../../components/Layout.jsx';
-import {Notice} from '../../components/Notice.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {Notice} from '../../components/states/Notice.jsx';
 import {useKnownBookings} from '../../store/bookings.js';
 import {space} from '../../theme.js';
 

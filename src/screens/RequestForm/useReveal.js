@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {useReducedMotion} from '../../components/useReducedMotion.js';
+import {useReducedMotion} from '../../components/hooks/useReducedMotion.js';
 
 // A heading and two rows of chips.
 const PEEK = 180;

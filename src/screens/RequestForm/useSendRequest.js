@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../components/Toast.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
 import {useRequestBookingMutation} from '../../store/bookings.js';
 import {useAskForPush} from '../../store/push.js';
 import {useRetrySafe} from '../../store/useRetrySafe.js';

@@ -4,8 +4,8 @@ import {NewPasswordField} from '../../components/account/fields.jsx';
 import {MailedCodeSteps} from '../../components/account/MailedCodeSteps.jsx';
 import {useLeaveGuard} from '../../components/forms/LeaveGuard.jsx';
 import {useSchemaForm} from '../../components/forms/useSchemaForm.js';
-import {Screen} from '../../components/Screen.jsx';
-import {useToast} from '../../components/Toast.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
+import {Screen} from '../../components/screen/Screen.jsx';
 import {
   useRequestResetCodeMutation,
   useResetPasswordMutation,

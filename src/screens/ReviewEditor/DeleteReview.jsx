@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {ConfirmSheet} from '../../components/ConfirmSheet.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
 import {useDeleteReviewMutation} from '../../store/reviews.js';
 
 export function DeleteReview({review, onDeleted}) {

@@ -1,8 +1,8 @@
 import {RATINGS} from '@ongi/rules/reviews/limits';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {IconButton} from '../../components/IconButton.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
+import {IconButton} from '../../components/controls/IconButton.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 
 /** `value` is 0 until a star is chosen. */

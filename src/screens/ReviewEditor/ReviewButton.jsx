@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
+import {Button} from '../../components/controls/Button.jsx';
 import {useReviewOfBookingQuery} from '../../store/reviews.js';
 
 /** The main action of a completed booking. */

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Photo} from '../../components/Photo.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Photo} from '../../components/photos/Photo.jsx';
 import {Text} from '../../components/Text.jsx';
 
 /** The place that a review is about. Its children stand at the right. */

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {ProblemNotice} from '../../components/Notice.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {useAttempt} from '../../components/hooks/useAttempt.js';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
+import {ProblemNotice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useToast} from '../../components/Toast.jsx';
-import {useAttempt} from '../../components/useAttempt.js';
 import {
   useDismissReportsMutation,
   useSetReviewHiddenMutation,

@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {useIsWide} from '../../components/SplitView.jsx';
-import {Tag} from '../../components/Tag.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {useIsWide} from '../../components/layout/SplitView.jsx';
+import {Tag} from '../../components/marks/Tag.jsx';
 import {Text} from '../../components/Text.jsx';
 import {palette, space} from '../../theme.js';
 import {Author} from '../PlaceReviews/Author.jsx';

@@ -2,13 +2,13 @@ import {MAX_QUEUE_SEARCH_LENGTH} from '@ongi/rules/reviews/limits';
 import {QUEUE_FILTERS} from '@ongi/rules/reviews/vocabulary';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState.jsx';
-import {Divider, Stack} from '../../components/Layout.jsx';
-import {PagedList} from '../../components/PagedList.jsx';
-import {useSettled} from '../../components/useSettled.js';
+import {ViewChips} from '../../components/controls/ViewChips.jsx';
+import {useSettled} from '../../components/hooks/useSettled.js';
+import {Divider, Stack} from '../../components/layout/Layout.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {PagedList} from '../../components/states/PagedList.jsx';
 import {useReviewQueueInfiniteQuery} from '../../store/reviews.js';
 import {ListSearch} from '../Admin/lists/SearchedList.jsx';
-import {ViewChips} from '../Admin/lists/ViewChips.jsx';
 import {QueuedReview} from './QueuedReview.jsx';
 
 const renderReview = ({item}) => <QueuedReview review={item} />;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {DiscButton} from '../../components/DiscButton.jsx';
-import {IconButton} from '../../components/IconButton.jsx';
+import {DiscButton} from '../../components/controls/DiscButton.jsx';
+import {IconButton} from '../../components/controls/IconButton.jsx';
 
 export function SaveButton({card, saved, setSaved, overPhoto, style}) {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {EmptyState} from '../../components/EmptyState.jsx';
-import {Loaded} from '../../components/Loaded.jsx';
-import {useGoToTab} from '../../components/navigation.js';
-import {Screen} from '../../components/Screen.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {useGoToTab} from '../../components/screen/navigation.js';
+import {Screen} from '../../components/screen/Screen.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
 import {usePosition} from '../../store/position.js';
 import {GridSkeleton, PlaceGrid} from '../Discover/PlaceGrid.jsx';
 import {useSaving} from './useSaving.js';

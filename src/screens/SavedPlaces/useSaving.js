@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useMemo, useRef} from 'react';
-import {useToast} from '../../components/Toast.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
 import {
   useSavedPlacesQuery,
   useSetPlaceSavedMutation,

@@ -5,8 +5,8 @@ import {Intro} from '../../components/account/Intro.jsx';
 import {RadioField} from '../../components/account/RadioField.jsx';
 import {SubmitBar} from '../../components/account/SubmitBar.jsx';
 import {FormField} from '../../components/forms/FormField.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Screen, ScrollBody} from '../../components/Screen.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {Screen, ScrollBody} from '../../components/screen/Screen.jsx';
 import {useSendFeedbackMutation} from '../../store/account.js';
 import {useSettingsForm} from '../MyPage/useSettingsForm.js';
 

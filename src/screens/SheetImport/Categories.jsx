@@ -1,9 +1,9 @@
 import {CATEGORIES} from '@ongi/rules/places/vocabulary';
 import {withCategory} from '@ongi/rules/sheets/views';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipGroup} from '../../components/Chip.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {ScrollBody} from '../../components/Screen.jsx';
+import {Chip, ChipGroup} from '../../components/controls/Chip.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {ScrollBody} from '../../components/screen/Screen.jsx';
 import {Text} from '../../components/Text.jsx';
 
 function CategoryWord({job: {mapping, remap}, word, count, category}) {

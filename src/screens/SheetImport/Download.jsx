@@ -1,9 +1,9 @@
 import {SHEET_TYPES} from '@ongi/rules/sheets/vocabulary';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {Inline} from '../../components/Layout.jsx';
-import {ProblemNotice} from '../../components/Notice.jsx';
-import {useAttempt} from '../../components/useAttempt.js';
+import {Button} from '../../components/controls/Button.jsx';
+import {useAttempt} from '../../components/hooks/useAttempt.js';
+import {Inline} from '../../components/layout/Layout.jsx';
+import {ProblemNotice} from '../../components/states/Notice.jsx';
 import {useDevice} from '../../device/context.js';
 import {useDownloadSheetMutation} from '../../store/sheets.js';
 

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Band} from '../../components/Band.jsx';
-import {Button} from '../../components/Button.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {ViewChips} from '../../components/controls/ViewChips.jsx';
 import {Icon} from '../../components/Icon.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
+import {Band} from '../../components/layout/Band.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 import {space} from '../../theme.js';
-import {ViewChips} from '../Admin/lists/ViewChips.jsx';
 
 export function FileHeader({job}) {
   const {t} = useTranslation();

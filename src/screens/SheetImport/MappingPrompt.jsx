@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {MenuRow} from '../../components/Row.jsx';
+import {MenuRow} from '../../components/layout/Row.jsx';
 import {palette} from '../../theme.js';
 
 const ICONS = {categories: 'shape-outline', columns: 'table-column'};

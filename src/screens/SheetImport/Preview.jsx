@@ -1,9 +1,9 @@
 import {openCategories, rowsByView} from '@ongi/rules/sheets/views';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Divider} from '../../components/Layout.jsx';
-import {SplitView, useIsWide} from '../../components/SplitView.jsx';
-import {TextTabs} from '../../components/TextTabs.jsx';
+import {TextTabs} from '../../components/controls/TextTabs.jsx';
+import {Divider} from '../../components/layout/Layout.jsx';
+import {SplitView, useIsWide} from '../../components/layout/SplitView.jsx';
 import {Categories} from './Categories.jsx';
 import {Columns} from './Columns.jsx';
 import {FileHeader} from './FileHeader.jsx';

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Row} from '../../components/Row.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Row} from '../../components/layout/Row.jsx';
 import {Text} from '../../components/Text.jsx';
 import {ActionTag, Changes, Warnings} from './RowParts.jsx';
 import {statedValues} from './wording.js';

@@ -1,10 +1,10 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../components/EmptyState.jsx';
-import {LazyList} from '../../components/PagedList.jsx';
+import {ViewChips} from '../../components/controls/ViewChips.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {LazyList} from '../../components/states/PagedList.jsx';
 import {space} from '../../theme.js';
-import {ViewChips} from '../Admin/lists/ViewChips.jsx';
 import {PreviewRow} from './PreviewRow.jsx';
 import {RowSheet} from './RowSheet.jsx';
 

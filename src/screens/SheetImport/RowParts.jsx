@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Icon} from '../../components/Icon.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Tag} from '../../components/Tag.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Tag} from '../../components/marks/Tag.jsx';
 import {Text} from '../../components/Text.jsx';
 import {describeValue, fieldLabel, problemLocation} from './wording.js';
 

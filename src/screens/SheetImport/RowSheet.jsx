@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Divider, Inline, Stack} from '../../components/Layout.jsx';
-import {Sheet} from '../../components/Sheet.jsx';
+import {Divider, Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Sheet} from '../../components/overlays/Sheet.jsx';
 import {Text} from '../../components/Text.jsx';
 import {ActionTag, Changes, Warnings} from './RowParts.jsx';
 import {fieldLabel, statedValues} from './wording.js';

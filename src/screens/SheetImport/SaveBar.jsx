@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {ConfirmSheet} from '../../components/ConfirmSheet.jsx';
-import {ProblemNotice} from '../../components/Notice.jsx';
-import {ActionBar} from '../../components/Screen.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
+import {ActionBar} from '../../components/screen/Screen.jsx';
+import {ProblemNotice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
 
 export function SaveBar({job: {busy, problem, save}, views}) {

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {useGoToTab} from '../../components/navigation.js';
-import {Notice} from '../../components/Notice.jsx';
-import {ActionBar} from '../../components/Screen.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {useAnnouncement} from '../../components/hooks/useAnnouncement.js';
+import {useGoToTab} from '../../components/screen/navigation.js';
+import {ActionBar} from '../../components/screen/Screen.jsx';
+import {Notice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useAnnouncement} from '../../components/useAnnouncement.js';
 
 export function SavedBar({job, views: {create, update}}) {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useLeaveGuard} from '../../components/forms/LeaveGuard.jsx';
-import {Screen} from '../../components/Screen.jsx';
+import {Screen} from '../../components/screen/Screen.jsx';
 import {Preview} from './Preview.jsx';
 import {Start} from './Start.jsx';
 import {useSheetImport} from './useSheetImport.js';

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {MethodMark} from '../../components/account/MethodMark.jsx';
-import {Button} from '../../components/Button.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {Tag} from '../../components/Tag.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {Tag} from '../../components/marks/Tag.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useProblemText} from '../../strings/Language.jsx';
 import {palette, radius, space} from '../../theme.js';

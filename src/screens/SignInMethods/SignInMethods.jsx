@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {AwaitedProviders} from '../../components/account/AwaitedAbout.jsx';
 import {Intro} from '../../components/account/Intro.jsx';
 import {useProviderLogin} from '../../components/account/useProviderLogin.js';
-import {ConfirmSheet} from '../../components/ConfirmSheet.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {ProblemNotice} from '../../components/Notice.jsx';
-import {MenuRow} from '../../components/Row.jsx';
-import {Screen, ScrollBody} from '../../components/Screen.jsx';
-import {useToast} from '../../components/Toast.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {MenuRow} from '../../components/layout/Row.jsx';
+import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
+import {Screen, ScrollBody} from '../../components/screen/Screen.jsx';
+import {ProblemNotice} from '../../components/states/Notice.jsx';
 import {
   useLinkMethodMutation,
   useUnlinkMethodMutation,

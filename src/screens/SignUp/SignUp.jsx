@@ -6,7 +6,7 @@ import {MailedCodeSteps} from '../../components/account/MailedCodeSteps.jsx';
 import {WorldField} from '../../components/account/WorldField.jsx';
 import {useLeaveGuard} from '../../components/forms/LeaveGuard.jsx';
 import {useSchemaForm} from '../../components/forms/useSchemaForm.js';
-import {Screen} from '../../components/Screen.jsx';
+import {Screen} from '../../components/screen/Screen.jsx';
 import {
   useRequestSignUpCodeMutation,
   useSignUpMutation,

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Intro} from '../../components/account/Intro.jsx';
-import {Screen, ScrollBody} from '../../components/Screen.jsx';
-import {FoldingSection, Section} from '../../components/Section.jsx';
+import {FoldingSection, Section} from '../../components/layout/Section.jsx';
+import {Screen, ScrollBody} from '../../components/screen/Screen.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useUser} from '../../store/session.js';
 import en from '../../strings/en/pages/support.js';

@@ -3,14 +3,14 @@ import {formatDate} from '@ongi/rules/format';
 import {koreaDate} from '@ongi/rules/time';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Band} from '../../components/Band.jsx';
-import {Button} from '../../components/Button.jsx';
-import {EmptyState} from '../../components/EmptyState.jsx';
+import {Button} from '../../components/controls/Button.jsx';
 import {SearchField} from '../../components/forms/TextField.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Screen} from '../../components/Screen.jsx';
+import {useSettled} from '../../components/hooks/useSettled.js';
+import {Band} from '../../components/layout/Band.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {Screen} from '../../components/screen/Screen.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useSettled} from '../../components/useSettled.js';
 import {useServerNow} from '../../store/clock.js';
 import {
   useTodayInfiniteQuery,

@@ -1,12 +1,12 @@
 import {VISIT_MESSAGES} from '@ongi/rules/bookings/vocabulary';
 import {koreaTime} from '@ongi/rules/time';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Notice, ProblemNotice} from '../../components/Notice.jsx';
-import {Section} from '../../components/Section.jsx';
-import {useToast} from '../../components/Toast.jsx';
-import {useAttempt} from '../../components/useAttempt.js';
+import {Button} from '../../components/controls/Button.jsx';
+import {useAttempt} from '../../components/hooks/useAttempt.js';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {Section} from '../../components/layout/Section.jsx';
+import {useToast} from '../../components/overlays/Toast.jsx';
+import {Notice, ProblemNotice} from '../../components/states/Notice.jsx';
 import {useSendVisitMessageMutation} from '../../store/bookings.js';
 import {useRetrySafe} from '../../store/useRetrySafe.js';
 

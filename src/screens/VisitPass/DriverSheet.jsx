@@ -1,8 +1,8 @@
 import {localAddress} from '@ongi/rules/places/mapLinks';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Divider, Stack} from '../../components/Layout.jsx';
-import {Sheet} from '../../components/Sheet.jsx';
+import {Divider, Stack} from '../../components/layout/Layout.jsx';
+import {Sheet} from '../../components/overlays/Sheet.jsx';
 import {Text} from '../../components/Text.jsx';
 import {TIGHT_TEXT_SCALE} from '../../theme.js';
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {CallButton} from '../../components/CallButton.jsx';
-import {OpenInMaps} from '../../components/OpenInMaps.jsx';
-import {Fact} from '../../components/Row.jsx';
-import {Section} from '../../components/Section.jsx';
+import {CallButton} from '../../components/controls/CallButton.jsx';
+import {Fact} from '../../components/layout/Row.jsx';
+import {Section} from '../../components/layout/Section.jsx';
+import {OpenInMaps} from '../../components/places/OpenInMaps.jsx';
 import {useBookingPlaceQuery} from '../../store/bookings.js';
 
 export function GettingThere({booking: {id, place}}) {

@@ -2,13 +2,17 @@ import {canMessageDesk, isVisitAhead} from '@ongi/rules/bookings/visit';
 import {localAddress} from '@ongi/rules/places/mapLinks';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Band} from '../../components/Band.jsx';
-import {Button} from '../../components/Button.jsx';
-import {EmptyState} from '../../components/EmptyState.jsx';
-import {Stack} from '../../components/Layout.jsx';
-import {Loaded} from '../../components/Loaded.jsx';
-import {ActionBar, Screen, ScrollBody} from '../../components/Screen.jsx';
-import {Section} from '../../components/Section.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Band} from '../../components/layout/Band.jsx';
+import {Stack} from '../../components/layout/Layout.jsx';
+import {Section} from '../../components/layout/Section.jsx';
+import {
+  ActionBar,
+  Screen,
+  ScrollBody,
+} from '../../components/screen/Screen.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {Loaded} from '../../components/states/Loaded.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useBookingQuery} from '../../store/bookings.js';
 import {useServerNow} from '../../store/clock.js';

@@ -2,8 +2,8 @@ import {MIN_AGE} from '@ongi/rules/accounts/limits';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button.jsx';
-import {Inline, Stack} from '../../components/Layout.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
 import {Text} from '../../components/Text.jsx';
 
 export function Agreement() {

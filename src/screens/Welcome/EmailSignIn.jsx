@@ -5,10 +5,10 @@ import {
   CurrentPasswordField,
   EmailField,
 } from '../../components/account/fields.jsx';
-import {Button} from '../../components/Button.jsx';
+import {Button} from '../../components/controls/Button.jsx';
 import {useSchemaForm} from '../../components/forms/useSchemaForm.js';
-import {Inline, Stack} from '../../components/Layout.jsx';
-import {ProblemNotice} from '../../components/Notice.jsx';
+import {Inline, Stack} from '../../components/layout/Layout.jsx';
+import {ProblemNotice} from '../../components/states/Notice.jsx';
 import {useSignInMutation} from '../../store/auth.js';
 
 export function EmailSignIn() {

@@ -3,7 +3,7 @@ import {useRoute} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {Button} from '../../components/Button.jsx';
+import {Button} from '../../components/controls/Button.jsx';
 import {signInLanguageChosen, useSession} from '../../store/session.js';
 import {space} from '../../theme.js';
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../../components/ConfirmSheet.jsx';
+import {ConfirmSheet} from '../../../components/overlays/ConfirmSheet.jsx';
 import {Text} from '../../../components/Text.jsx';
 import {BookingRow} from '../lists/BookingRow.jsx';
 import {FullWidth} from '../lists/FullWidth.jsx';

@@ -1,11 +1,11 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipGroup, toggled} from '../../../components/Chip.jsx';
+import {Chip, ChipGroup, toggled} from '../../../components/controls/Chip.jsx';
 import {
   FieldLabel,
   FieldProblem,
 } from '../../../components/forms/TextField.jsx';
-import {Stack} from '../../../components/Layout.jsx';
+import {Stack} from '../../../components/layout/Layout.jsx';
 import {Text} from '../../../components/Text.jsx';
 
 /** The label, hint and problem round a control that is not a text field. */

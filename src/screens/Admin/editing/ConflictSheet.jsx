@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Choice} from '../../../components/Choice.jsx';
-import {ConfirmSheet} from '../../../components/ConfirmSheet.jsx';
-import {Inline, Stack} from '../../../components/Layout.jsx';
-import {Photo} from '../../../components/Photo.jsx';
-import {Fact} from '../../../components/Row.jsx';
+import {Choice} from '../../../components/controls/Choice.jsx';
+import {Inline, Stack} from '../../../components/layout/Layout.jsx';
+import {Fact} from '../../../components/layout/Row.jsx';
+import {ConfirmSheet} from '../../../components/overlays/ConfirmSheet.jsx';
+import {Photo} from '../../../components/photos/Photo.jsx';
 import {Text} from '../../../components/Text.jsx';
 import {describeInput} from './describeInput.js';
 

@@ -1,7 +1,7 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Band} from '../../../components/Band.jsx';
-import {Inline, Stack} from '../../../components/Layout.jsx';
-import {Photo} from '../../../components/Photo.jsx';
+import {Band} from '../../../components/layout/Band.jsx';
+import {Inline, Stack} from '../../../components/layout/Layout.jsx';
+import {Photo} from '../../../components/photos/Photo.jsx';
 import {Text} from '../../../components/Text.jsx';
 import {space} from '../../../theme.js';
 

@@ -1,6 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../../components/Screen.jsx';
+import {Screen} from '../../../components/screen/Screen.jsx';
 
 /** Stands for the id of a record that is yet to be saved. */
 export const NEW = 'new';

@@ -1,8 +1,8 @@
 import {refusals} from '@ongi/rules/refusals';
-import {Button} from '../../../components/Button.jsx';
-import {Inline} from '../../../components/Layout.jsx';
-import {ProblemNotice} from '../../../components/Notice.jsx';
-import {ActionBar} from '../../../components/Screen.jsx';
+import {Button} from '../../../components/controls/Button.jsx';
+import {Inline} from '../../../components/layout/Layout.jsx';
+import {ActionBar} from '../../../components/screen/Screen.jsx';
+import {ProblemNotice} from '../../../components/states/Notice.jsx';
 
 /** A form's pinned main button, after its `children`, under whatever stopped it. */
 export function SaveBar({form, problem, children, ...button}) {

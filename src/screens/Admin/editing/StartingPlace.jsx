@@ -1,4 +1,4 @@
-import {Loaded} from '../../../components/Loaded.jsx';
+import {Loaded} from '../../../components/states/Loaded.jsx';
 import {useAdminPlaceQuery} from '../../../store/admin.js';
 
 /** A place as the `place` of a program or a staff member. */

@@ -5,7 +5,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSchemaForm} from '../../../components/forms/useSchemaForm.js';
-import {useToast} from '../../../components/Toast.jsx';
+import {useToast} from '../../../components/overlays/Toast.jsx';
 import {useFindAffectedBookingsMutation} from '../../../store/admin.js';
 import {AffectedSheet} from './AffectedSheet.jsx';
 import {ConflictSheet} from './ConflictSheet.jsx';

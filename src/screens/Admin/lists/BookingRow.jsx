@@ -1,7 +1,7 @@
 import {timesOf} from '@ongi/rules/bookings/slots';
 import {formatInstant} from '@ongi/rules/format';
 import {useTranslation} from 'react-i18next';
-import {StatusTag, Tag} from '../../../components/Tag.jsx';
+import {StatusTag, Tag} from '../../../components/marks/Tag.jsx';
 import {RecordRow} from './RecordRow.jsx';
 
 /** Of a request's times it shows the first, unless `allTimes` is set. */

@@ -1,10 +1,10 @@
 import {formatInstant} from '@ongi/rules/format';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button.jsx';
-import {Inline, Stack} from '../../../components/Layout.jsx';
-import {ProblemNotice} from '../../../components/Notice.jsx';
-import {Row} from '../../../components/Row.jsx';
-import {Tag} from '../../../components/Tag.jsx';
+import {Button} from '../../../components/controls/Button.jsx';
+import {Inline, Stack} from '../../../components/layout/Layout.jsx';
+import {Row} from '../../../components/layout/Row.jsx';
+import {Tag} from '../../../components/marks/Tag.jsx';
+import {ProblemNotice} from '../../../components/states/Notice.jsx';
 import {Text} from '../../../components/Text.jsx';
 import {useMarkFeedbackMutation} from '../../../store/admin.js';
 

@@ -1,6 +1,6 @@
 import {gapsOf} from '@ongi/rules/admin/checklist';
 import {useTranslation} from 'react-i18next';
-import {Tag} from '../../../components/Tag.jsx';
+import {Tag} from '../../../components/marks/Tag.jsx';
 import {RecordRow} from './RecordRow.jsx';
 
 export function PlaceStatus({place: {published, requestsPaused}}) {

@@ -1,6 +1,6 @@
 import {formatDuration, formatPrice} from '@ongi/rules/format';
 import {useTranslation} from 'react-i18next';
-import {Tag} from '../../../components/Tag.jsx';
+import {Tag} from '../../../components/marks/Tag.jsx';
 import {RecordRow} from './RecordRow.jsx';
 
 export function ProgramStatus({program}) {

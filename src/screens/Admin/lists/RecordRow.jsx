@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {Icon} from '../../../components/Icon.jsx';
-import {Inline, Stack} from '../../../components/Layout.jsx';
-import {Photo} from '../../../components/Photo.jsx';
-import {Row} from '../../../components/Row.jsx';
+import {Inline, Stack} from '../../../components/layout/Layout.jsx';
+import {Row} from '../../../components/layout/Row.jsx';
+import {Photo} from '../../../components/photos/Photo.jsx';
 import {Text} from '../../../components/Text.jsx';
 
 /** The row of every Admin list. Each of `lines` is a list of parts, of which blanks are left out. */

@@ -2,14 +2,14 @@ import {MAX_SEARCH_LENGTH} from '@ongi/rules/desk/limits';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {EmptyState} from '../../../components/EmptyState.jsx';
+import {ViewChips} from '../../../components/controls/ViewChips.jsx';
 import {SearchField} from '../../../components/forms/TextField.jsx';
-import {PagedList} from '../../../components/PagedList.jsx';
+import {useSettled} from '../../../components/hooks/useSettled.js';
 import {RowsSkeleton} from '../../../components/skeleton/Skeleton.jsx';
-import {useSettled} from '../../../components/useSettled.js';
+import {EmptyState} from '../../../components/states/EmptyState.jsx';
+import {PagedList} from '../../../components/states/PagedList.jsx';
 import {space} from '../../../theme.js';
 import {sectionIcons} from '../sectionIcons.js';
-import {ViewChips} from './ViewChips.jsx';
 
 export const ListSearch = props => (
   <SearchField {...props} style={styles.search} />

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Tag} from '../../../components/Tag.jsx';
+import {Tag} from '../../../components/marks/Tag.jsx';
 import {RecordRow} from './RecordRow.jsx';
 
 export function StaffStatus({member}) {

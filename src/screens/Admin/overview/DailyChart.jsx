@@ -1,8 +1,8 @@
 import {formatDate} from '@ongi/rules/format';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Inline, Stack} from '../../../components/Layout.jsx';
-import {Section} from '../../../components/Section.jsx';
+import {Inline, Stack} from '../../../components/layout/Layout.jsx';
+import {Section} from '../../../components/layout/Section.jsx';
 import {Text} from '../../../components/Text.jsx';
 import {palette, radius} from '../../../theme.js';
 

@@ -3,20 +3,20 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Band} from '../../../components/Band.jsx';
-import {Button} from '../../../components/Button.jsx';
-import {EmptyState} from '../../../components/EmptyState.jsx';
-import {Stack} from '../../../components/Layout.jsx';
-import {Loaded} from '../../../components/Loaded.jsx';
-import {ScrollBody} from '../../../components/Screen.jsx';
-import {useIsWide} from '../../../components/SplitView.jsx';
+import {Button} from '../../../components/controls/Button.jsx';
+import {ViewChips} from '../../../components/controls/ViewChips.jsx';
+import {Band} from '../../../components/layout/Band.jsx';
+import {Stack} from '../../../components/layout/Layout.jsx';
+import {useIsWide} from '../../../components/layout/SplitView.jsx';
+import {ScrollBody} from '../../../components/screen/Screen.jsx';
+import {EmptyState} from '../../../components/states/EmptyState.jsx';
+import {Loaded} from '../../../components/states/Loaded.jsx';
 import {
   useAdminOverviewQuery,
   useAdminSummaryQuery,
 } from '../../../store/admin.js';
 import {space} from '../../../theme.js';
 import {NEW} from '../editing/EditorScreen.jsx';
-import {ViewChips} from '../lists/ViewChips.jsx';
 import {DailyChart} from './DailyChart.jsx';
 import {PlaceChart} from './PlaceChart.jsx';
 import {ToDo} from './ToDo.jsx';

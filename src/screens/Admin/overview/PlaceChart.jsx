@@ -2,15 +2,15 @@ import {MEASURES} from '@ongi/rules/admin/vocabulary';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Inline, Stack} from '../../../components/Layout.jsx';
-import {Meter} from '../../../components/Meter.jsx';
-import {Row} from '../../../components/Row.jsx';
-import {Section} from '../../../components/Section.jsx';
-import {useIsWide} from '../../../components/SplitView.jsx';
+import {ViewChips} from '../../../components/controls/ViewChips.jsx';
+import {Inline, Stack} from '../../../components/layout/Layout.jsx';
+import {Row} from '../../../components/layout/Row.jsx';
+import {Section} from '../../../components/layout/Section.jsx';
+import {useIsWide} from '../../../components/layout/SplitView.jsx';
+import {Meter} from '../../../components/marks/Meter.jsx';
 import {Text} from '../../../components/Text.jsx';
 import {space} from '../../../theme.js';
 import {FullWidth} from '../lists/FullWidth.jsx';
-import {ViewChips} from '../lists/ViewChips.jsx';
 import {describeMeasure} from './describeMeasure.js';
 
 const fullScaleOf = (measure, places) =>

@@ -1,8 +1,8 @@
 import {MEASURES} from '@ongi/rules/admin/vocabulary';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Inline, Stack} from '../../../components/Layout.jsx';
-import {useIsWide} from '../../../components/SplitView.jsx';
+import {Inline, Stack} from '../../../components/layout/Layout.jsx';
+import {useIsWide} from '../../../components/layout/SplitView.jsx';
 import {Text} from '../../../components/Text.jsx';
 import {palette, radius, space} from '../../../theme.js';
 import {describeMeasure} from './describeMeasure.js';
