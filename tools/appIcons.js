@@ -1,6 +1,6 @@
 // Draws the icons and launch pictures of both phone projects from assets/mark.svg.
 import {readFile, writeFile} from 'node:fs/promises';
-import {DOMParser} from '@xmldom/xmldom';
+import {XMLParser} from 'fast-xml-parser';
 import sharp from 'sharp';
 
 const DRAWABLES = 'android/app/src/main/res/drawable';
@@ -9,15 +9,11 @@ const SIDE = 96;
 const SVG_DPI = 72;
 
 const svg = await readFile('assets/mark.svg', 'utf8');
-const mark = new DOMParser().parseFromString(svg, 'image/svg+xml');
-const shapesOf = tag =>
-  Array.from(mark.getElementsByTagName(tag), ({attributes}) =>
-    Object.fromEntries(
-      Array.from(attributes, ({name, value}) => [name, value]),
-    ),
-  );
-const [tile] = shapesOf('rect');
-const bowl = shapesOf('path');
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+});
+const {rect: tile, path: bowl} = parser.parse(svg).svg;
 
 const ANDROID_NAMES = {
   d: 'pathData',
