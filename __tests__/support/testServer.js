@@ -14,6 +14,7 @@ import {readSettings} from '../../server/settings.js';
 import {createTestClock, TEST_START} from './clock.js';
 import {eventually} from './eventually.js';
 import {createFixtures} from './fixtures.js';
+import {watchReplies} from './replyCheck.js';
 
 /** `as` signs a user in afresh for the call; `token` sends a given access token. */
 export const caller = (app, url) =>
@@ -41,7 +42,8 @@ export const caller = (app, url) =>
 
 /**
  * The real server, with its jobs running, on a database and stand-ins of its
- * own. Sweeps run only when a test calls `sweep`.
+ * own. Sweeps run only when a test calls `sweep`. Closing it fails if it has
+ * sent a reply that server/openapi does not describe.
  */
 export async function startTestServer({environment, browserBuildDir} = {}) {
   const databaseName = `ongi_test_${randomBytes(6).toString('hex')}`;
@@ -61,6 +63,7 @@ export async function startTestServer({environment, browserBuildDir} = {}) {
   await migrate(settings.DATABASE_URL);
   const app = await buildServer({settings, clock, browserBuildDir});
   standIns.addRoutesTo(app);
+  const undocumented = watchReplies(app);
   const url = await app.listen({host: '127.0.0.1', port: 0});
   await app.jobs.start();
   const call = caller(app, url);
@@ -90,6 +93,10 @@ export async function startTestServer({environment, browserBuildDir} = {}) {
       await standIns.close();
       await dropDatabase(databaseName);
       await rm(photoDir, {recursive: true, force: true});
+      assert.ok(
+        undocumented.size === 0,
+        ['Replies differ from server/openapi:', ...undocumented].join('\n'),
+      );
     },
   };
 }

@@ -39,6 +39,22 @@ export const adminCases = {
     assert.equal((await places.get(id)).vibe, null);
   },
 
+  async 'a record added again with its key is the same record'({
+    curator: {admin},
+    place,
+  }) {
+    const additions = {
+      places: {name: 'Cedar House', category: 'spa'},
+      programs: {title: 'Tea', placeId: place.id},
+    };
+    for (const [resource, fields] of Object.entries(additions)) {
+      const add = ref => admin[resource].save({...fields, ref, retryKey: 'a'});
+      const {id} = await add('first');
+      const again = await add('second');
+      assert.deepEqual([again.id, again.ref], [id, 'second']);
+    }
+  },
+
   async 'a curator sees which bookings an edit would touch'({
     curator: {admin},
     place,
@@ -88,6 +104,7 @@ export const adminCases = {
     await refused(invite('Maya'), 409, 'is_traveler');
     const {id} = await invite('Maya', {confirm: true});
     assert.equal((await admin.staff.list({placeId: place.id})).items.length, 3);
+    assert.equal((await admin.staff.get(id)).invited, false);
     await traveler.desk.count();
 
     await admin.removeStaff(id);

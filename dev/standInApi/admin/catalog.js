@@ -70,16 +70,23 @@ function checkRefIsFree(records, {id, ref, placeId}) {
 
 const editable = ({table, schema, insert, check, show}) => ({
   get: call('curator', ({data}, id) => show(data, findIn(data[table], id))),
-  save: call('curator', ({data}, {id, version, ...fields}) => {
+  save: call('curator', ({data}, {id, version, retryKey, ...fields}) => {
     const changes = parseInput(id ? schema.partial() : schema, fields);
-    const before = id && findIn(data[table], id);
+    const key = `${table} ${fields.placeId} ${retryKey}`;
+    const knownId = id ?? (retryKey && data.retries[key]);
+    const before = knownId && findIn(data[table], knownId);
     if (before && (version ?? before.version) !== before.version) {
       throw new Refusal(adminRefusals.staleEdit, {current: show(data, before)});
     }
     const after = {...before, ...changes};
     check(data, after, before);
     checkRefIsFree(data[table], after);
-    return show(data, before ? edit(before, changes) : insert(data, changes));
+    if (before) {
+      return show(data, edit(before, changes));
+    }
+    const added = insert(data, changes);
+    data.retries[key] = added.id;
+    return show(data, added);
   }),
 });
 
