@@ -1,3 +1,4 @@
+import {oncePer} from '../oncePer.js';
 import {TOP_CONCERNS} from './cards.js';
 import {FILLER_WORDS, MEANINGS} from './travelerWords.js';
 import {wordsMeantBy} from './typos.js';
@@ -20,13 +21,6 @@ const wordsOf = text =>
 
 // With a space before each word, `includes` finds where words begin.
 const searchable = texts => ` ${wordsOf(texts.join(' ')).join(' ')}`;
-
-/** Remembers what `derive` made of an object, for as long as that object lives. */
-function oncePer(derive) {
-  const made = new WeakMap();
-  return source =>
-    made.get(source) ?? made.set(source, derive(source)).get(source);
-}
 
 const textsOf = oncePer(card => {
   const name = searchable([card.name, card.nameKo]);
@@ -65,14 +59,16 @@ function weigherOf(word) {
   const isMeantIn = text => meanings.some(meant => text.includes(meant));
   return card => {
     const {name, specialties, anywhere} = textsOf(card);
+    const isThere = anywhere.includes(start);
+    if (!isThere && !isMeantIn(anywhere)) {
+      return 0;
+    }
     const bonus =
       specialties.includes(start) || isMeantIn(specialties)
         ? SPECIALTY_BONUS
         : 0;
-    if (anywhere.includes(start)) {
-      return bonus + (name.includes(start) ? WEIGHT.name : WEIGHT.anywhere);
-    }
-    return isMeantIn(anywhere) ? bonus + WEIGHT.meaning : 0;
+    const elsewhere = isThere ? WEIGHT.anywhere : WEIGHT.meaning;
+    return bonus + (name.includes(start) ? WEIGHT.name : elsewhere);
   };
 }
 
@@ -106,14 +102,13 @@ function readTerm(cards, term) {
 }
 
 function matchAll(cards, terms) {
-  const weighers = terms.map(term => readTerm(cards, term));
   const relevance = new Map();
+  const weighers = terms.map(term => readTerm(cards, term));
   for (const card of cards) {
-    const weights = weighers.map(weigh => weigh(card));
-    if (weights.every(Boolean)) {
+    if (weighers.every(weigh => weigh(card))) {
       relevance.set(
         card,
-        weights.reduce((sum, weight) => sum + weight),
+        weighers.reduce((sum, weigh) => sum + weigh(card), 0),
       );
     }
   }

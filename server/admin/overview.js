@@ -1,8 +1,17 @@
-import {addDays, DAY_MS, instantOf, koreaDate} from '@ongi/rules/time';
+import {MEASURES, PERIODS} from '@ongi/rules/admin/vocabulary';
+import {
+  addDays,
+  DAY_MS,
+  instantOf,
+  koreaDate,
+  MINUTE_MS,
+} from '@ongi/rules/time';
+import {LRUCache} from 'lru-cache';
 import {isOverdue} from '../bookings/records.js';
 import {sql} from '../database/sql.js';
 
 const MAX_PLACES_CHARTED = 30;
+const KEPT_FROM_REQUESTS = 1000;
 
 // The busiest come first, and otherwise those that most need a word from the curator.
 const orderOf = {
@@ -24,7 +33,7 @@ const measures = now => sql`
     order by date_part('epoch', b.answered_at - b.created_at) / 60) as answer_minutes`;
 
 /** Measures the requests made in the last `days` Korean days, today included. */
-export async function overviewOf({db, clock}, {days, sort}) {
+async function measurePeriod({db, clock}, {days, sort}) {
   const now = clock.now();
   const firstDate = addDays(koreaDate(now), 1 - days);
   const since = new Date(instantOf(firstDate));
@@ -49,5 +58,21 @@ export async function overviewOf({db, clock}, {days, sort}) {
     })),
     placeCount: places[0]?.placeCount ?? 0,
     places: places.map(({placeCount, ...place}) => place),
+  };
+}
+
+/**
+ * Gives `overviewOf({days, sort})`. A busy period is slow to measure and hardly
+ * moves with one booking more, so its figures are kept for the rest of the minute.
+ */
+export function createOverviews(app) {
+  const kept = new LRUCache({max: PERIODS.length * MEASURES.length});
+  return async ({days, sort}) => {
+    const key = [days, sort, Math.floor(app.clock.now() / MINUTE_MS)].join();
+    const overview = kept.get(key) ?? (await measurePeriod(app, {days, sort}));
+    if (overview.totals.requests >= KEPT_FROM_REQUESTS) {
+      kept.set(key, overview);
+    }
+    return overview;
   };
 }

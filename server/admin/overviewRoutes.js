@@ -7,12 +7,17 @@ import {addDays, koreaDate} from '@ongi/rules/time';
 import {sql} from '../database/sql.js';
 import {knowsHolidaysOf} from '../places/holidays.js';
 import {isInView} from './bookingRoutes.js';
-import {overviewOf} from './overview.js';
+import {createOverviews} from './overview.js';
 
 const config = {access: 'curator'};
 
 const countOf = rows =>
   sql`(select count(*)::int from (select from ${rows} limit ${MAX_COUNTED}) counted)`;
+
+// The bound and the order keep PostgreSQL to the index of confirmed visits.
+const uncompletedVisits = now => sql`
+  bookings b where ${isInView('uncompleted', now)} and b.confirmed_start <= ${now}
+  order by b.confirmed_start`;
 
 /** The first year that travelers can book in and whose holidays are not known, or null. */
 const unknownHolidayYear = now =>
@@ -21,6 +26,8 @@ const unknownHolidayYear = now =>
     .find(year => !knowsHolidaysOf(year)) ?? null;
 
 export default async function overviewRoutes(app) {
+  const overviewOf = createOverviews(app);
+
   app.get('/admin/summary', {
     config,
     schema: {summary: 'Counts of what waits for the curator'},
@@ -29,7 +36,7 @@ export default async function overviewRoutes(app) {
       const counts = await app.db.one(sql`
         select
           ${countOf(sql`bookings b where ${isInView('unanswered', now)}`)} as unanswered,
-          ${countOf(sql`bookings b where ${isInView('uncompleted', now)}`)} as uncompleted,
+          ${countOf(uncompletedVisits(now))} as uncompleted,
           ${countOf(sql`feedback where not handled`)} as open_feedback,
           ${countOf(sql`reviews where reported`)} as reported_reviews,
           exists (select from places) as has_places,
@@ -49,6 +56,6 @@ export default async function overviewRoutes(app) {
         sort: choice(MEASURES).default('requests'),
       }),
     },
-    handler: ({query}) => overviewOf(app, query),
+    handler: ({query}) => overviewOf(query),
   });
 }

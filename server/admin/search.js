@@ -1,16 +1,23 @@
 import {MAX_SEARCH_LENGTH} from '@ongi/rules/desk/limits';
 import {optionalText} from '@ongi/rules/fields';
-import {containing, join, raw, sql} from '../database/sql.js';
+import {containing, join, raw, sql, when} from '../database/sql.js';
 
 const FEW_PLACES = 50;
 const FEW_PEOPLE = 500;
 
 export const searchText = optionalText({max: MAX_SEARCH_LENGTH});
 
+// No index serves one or two letters, so every row is read. That takes under half
+// the time in the "C" collation, which knows no capitals but A to Z.
+const SHORT_AND_PLAIN = /^([A-Za-z]|\P{Cased}){1,2}$/u;
+
+const patternOf = search =>
+  sql`${containing(search)} ${when(SHORT_AND_PLAIN.test(search), sql`collate "C"`)}`;
+
 /** Whether any of `columns` holds the text that was searched for. */
 export const matches = (search, ...columns) =>
   sql`(${join(
-    columns.map(column => sql`${raw(column)} ilike ${containing(search)}`),
+    columns.map(column => sql`${raw(column)} ilike ${patternOf(search)}`),
     ' or ',
   )})`;
 

@@ -12,9 +12,12 @@ export const bookingColumns = sql`
   b.program_title, b.program_title_ko, b.price_krw, b.duration_min,
   b.refund_policy, b.unseen, b.created_at, b.updated_at`;
 
-/** A request whose last slot has started, and whose lapse is not stored yet. */
+/**
+ * A request whose last slot has started, and whose lapse is not stored yet.
+ * Naming the first slot too lets the index of a place's requests find it.
+ */
 export const isOverdue = now =>
-  sql`(b.status = 'request' and b.last_start <= ${now})`;
+  sql`(b.status = 'request' and b.last_start <= ${now} and b.first_start <= ${now})`;
 
 /** The SQL twin of `bookingAt(booking, now).status === status`. */
 export const hasStatus = (status, now) =>

@@ -1,3 +1,4 @@
+import {oncePer} from '@ongi/rules/oncePer';
 import DataLoader from 'dataloader';
 import {DatabaseUnavailable} from './database.js';
 
@@ -9,8 +10,6 @@ const options = {cache: false, maxBatchSize: 50, batchScheduleFn: setImmediate};
  * statement, and so its round trip and its commit.
  */
 export function batched(run) {
-  const loaders = new WeakMap();
-
   async function runBatch(db, items) {
     try {
       return await run(db, items);
@@ -25,10 +24,8 @@ export function batched(run) {
     }
   }
 
-  return (db, item) => {
-    if (!loaders.has(db)) {
-      loaders.set(db, new DataLoader(items => runBatch(db, items), options));
-    }
-    return loaders.get(db).load(item);
-  };
+  const loaderOf = oncePer(
+    db => new DataLoader(items => runBatch(db, items), options),
+  );
+  return (db, item) => loaderOf(db).load(item);
 }

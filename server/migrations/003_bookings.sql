@@ -48,7 +48,7 @@ create index on bookings (last_start) where status = 'request';
 create index on bookings (place_id, first_start, seq) where status = 'request';
 create index on bookings (place_id, confirmed_start, seq) where status = 'confirmed';
 create index on bookings (confirmed_start) where status = 'confirmed';
-create index on bookings (place_id, updated_at, seq);
+create index on bookings (place_id);
 create index on bookings (place_id, answered_at) where answered_at is not null;
 create index on bookings (traveler_id) where unseen;
 

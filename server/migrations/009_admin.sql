@@ -9,6 +9,7 @@ create table feedback (
   handled boolean not null default false,
   created_at timestamptz not null
 );
+create index on feedback (seq);
 create index on feedback (handled, seq);
 create index on feedback (user_id);
 

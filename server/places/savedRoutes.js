@@ -1,3 +1,4 @@
+import {oncePer} from '@ongi/rules/oncePer';
 import {MAX_SAVED_PLACES} from '@ongi/rules/places/limits';
 import {found, Refusal, refusal} from '@ongi/rules/refusals';
 import {sql, when} from '../database/sql.js';
@@ -14,6 +15,8 @@ const tooManySaved = refusal(
 const savedBy = user => sql`
   saved_places s join places p on p.id = s.place_id
   where s.user_id = ${user.id} and p.published`;
+
+const indexById = oncePer(cards => new Map(cards.map(card => [card.id, card])));
 
 const savePlace = (db, user, placeId) =>
   db.transaction(async tx => {
@@ -49,7 +52,7 @@ export default async function savedRoutes(app) {
           order by s.seq desc limit ${limit + 1}`),
       ]);
       const page = pageOf(rows, limit, ({seq}) => [seq]);
-      const cardsById = new Map(cards.map(card => [card.id, card]));
+      const cardsById = indexById(cards);
       return {
         ...page,
         items: page.items.flatMap(({placeId}) => cardsById.get(placeId) ?? []),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {HOUR_MS, MINUTE_MS} from '@ongi/rules/time';
+import {sql} from '../../../server/database/sql.js';
 import {knowsHolidaysOf} from '../../../server/places/holidays.js';
 import {curatorCalls} from '../../support/curator.js';
 import {serverForThisFile} from '../../support/testServer.js';
@@ -32,7 +33,7 @@ test('bookings are found by code, guest or place, and by what they wait for', as
   server.clock.set('2027-03-12T11:30:00+09:00');
 
   const all = [newer, waiting, lapsed, running, over].map(({id}) => id);
-  for (const search of ['tide', 'HADDAD', 'noor@']) {
+  for (const search of ['tide', 'HADDAD', 'DD', 'noor@']) {
     assert.deepEqual(await idsAt(`/bookings?search=${search}`), all);
   }
   assert.deepEqual(await idsAt(`/bookings?search=${over.code.toLowerCase()}`), [
@@ -99,6 +100,27 @@ test('the overview rates a place by the requests that it answered or let lapse',
       {name: 'Quiet', requests: 1, confirmRate: null, answerMinutes: null},
     ],
   );
+});
+
+test("a busy period's overview catches up within a minute", async () => {
+  server.clock.set('2027-09-01T12:00:00+09:00');
+  const scene = await server.addScene();
+  const {id} = await server.addBooking(scene, at('2027-09-10', '10:00'));
+  const requests = async () =>
+    (await succeed('GET', '/overview?days=7')).totals.requests;
+  assert.equal(await requests(), 1);
+  const copied = sql`
+    code, place_id, program_id, options, first_start, last_start, party_size,
+    program_title, created_at, updated_at`;
+  await server.db.many(sql`
+    insert into bookings (status, ${copied})
+    select 'canceled', ${copied} from bookings, generate_series(1, 999) where id = ${id}`);
+  assert.equal(await requests(), 1000);
+
+  await server.addBooking(scene, at('2027-09-10', '11:00'));
+  assert.equal(await requests(), 1000);
+  server.clock.advance(MINUTE_MS);
+  assert.equal(await requests(), 1001);
 });
 
 test('the curator is warned once bookable dates reach a year of unknown holidays', async () => {
