@@ -12,6 +12,8 @@ import {collectSecrets} from './secrets.js';
 import {spawnServer} from './serverProcess.js';
 import {caller} from './testServer.js';
 
+const LOG_TAIL_LENGTH = 20_000;
+
 /**
  * Gives `work` an empty database, a photo folder and stand-ins, on which it starts
  * real server processes. `call` and the fixtures use the newest that still runs.
@@ -67,6 +69,11 @@ export async function withDeployment(work, options) {
     const logs = servers.map(server => server.output()).join('');
     assert.deepEqual(secrets.foundIn(logs), []);
     return result;
+  } catch (error) {
+    for (const server of running()) {
+      console.error(server.output().slice(-LOG_TAIL_LENGTH));
+    }
+    throw error;
   } finally {
     await Promise.all(servers.map(server => server.signal('SIGKILL')));
     await Promise.all([db.close(), standIns.close()]);

@@ -4,7 +4,7 @@ import {sql} from '../database/sql.js';
 export const HEARTBEAT_MS = 5000;
 
 const silentSince = sql`now() - interval '20 seconds'`;
-// Longer than any job may wait in its lane and then run.
+// Longer than any job may run.
 const forgottenSince = sql`now() - interval '1 minute'`;
 
 /**

@@ -2,45 +2,27 @@ import {EventEmitter} from 'node:events';
 import {runTaskList} from 'graphile-worker';
 
 const CONCURRENCY = 5;
-const BATCH_SIZE = 25;
 
-// Jobs are fetched and settled in batches, which saves two queries on each.
+// Jobs are settled in batches but fetched one by one: when graphile-worker 0.17
+// loses the database with jobs in its `localQueue`, it ends the whole process.
 const worker = {
   concurrentJobs: CONCURRENCY,
-  localQueue: {
-    size: BATCH_SIZE,
-    ttl: 10_000,
-    refetchDelay: {durationMs: 25, threshold: BATCH_SIZE},
-  },
   completeJobBatchDelay: 10,
   failJobBatchDelay: 0,
 };
-
-/** News of a job during the pause between two fetches would wait for the next poll. */
-function fetchAfterPauses(pool, events) {
-  let hasNews = false;
-  events
-    .on('pool:listen:notification', () => (hasNews = true))
-    .on('localQueue:refetchDelay:expired', () => {
-      if (hasNews) {
-        hasNews = false;
-        setImmediate(() => pool.nudge(1));
-      }
-    });
-}
 
 function startPool({tasks, pgPool, logger}) {
   let hasFetched = false;
   let isStopping = false;
   const events = new EventEmitter()
-    .once('localQueue:getJobs:complete', () => (hasFetched = true))
+    .once('worker:getJob:empty', () => (hasFetched = true))
+    .once('job:start', () => (hasFetched = true))
     .once('pool:gracefulShutdown', () => (isStopping = true));
   const pool = runTaskList(
     {logger, events, noHandleSignals: true, preset: {worker}},
     tasks,
     pgPool,
   );
-  fetchAfterPauses(pool, events);
   // The pool has logged its failure by then.
   const ended = pool.promise.catch(() => {});
 

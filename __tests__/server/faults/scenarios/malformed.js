@@ -52,6 +52,14 @@ async function freshInput(deployment, route) {
   return {...input, token: await stage.tokenOf(route.actor)};
 }
 
+async function usesUpItsRecords(server, route, input) {
+  if (route.method === 'GET') {
+    return false;
+  }
+  await send(server, route, input);
+  return (await send(server, route, input)).status >= 300;
+}
+
 export async function sendMalformedInput(deployment, {inputs}) {
   const server = await startWithMaps(deployment);
   const routes = await discoverRoutes(deployment);
@@ -75,7 +83,8 @@ export async function sendMalformedInput(deployment, {inputs}) {
       seed: SEED + routes.indexOf(route),
       numRuns: Math.ceil((inputs * share) / shares),
     });
-    let valid = input;
+    const worksOnce = await usesUpItsRecords(server, route, input);
+    let valid;
     for (const changes of samples) {
       valid ??= await freshInput(deployment, route);
       const reply = await send(
@@ -93,10 +102,10 @@ export async function sendMalformedInput(deployment, {inputs}) {
           }),
         );
       }
-      // A write may use its records up, and a limit would keep the rest from the SQL.
-      if (reply.status < 300 && route.method !== 'GET') {
+      if (reply.status < 300 && worksOnce) {
         valid = null;
       } else if (reply.status === 429) {
+        // The limit would keep the rest from reaching the SQL.
         await deployment.db.many(sql`delete from rate_limits`);
       }
     }
