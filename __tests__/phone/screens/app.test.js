@@ -16,6 +16,9 @@ jest.mock('react-native-safe-area-context', () => ({
   },
 }));
 
+// With a cold cache, the first photo pager waits while Babel reads all of Reanimated.
+jest.setTimeout(300_000);
+
 const complaints = [];
 
 beforeEach(() => {
