@@ -52,6 +52,11 @@ async function freshInput(deployment, route) {
   return {...input, token: await stage.tokenOf(route.actor)};
 }
 
+/** By its number of fields. Calls on spreadsheets each start a process, so they get fewer. */
+const shareOf = (route, input) =>
+  (targetsOf(route, input).length + 1) *
+  (/\/(import|export|template)\//.test(route.url) ? 0.1 : 1);
+
 async function usesUpItsRecords(server, route, input) {
   if (route.method === 'GET') {
     return false;
@@ -74,7 +79,7 @@ export async function sendMalformedInput(deployment, {inputs}) {
 
   const plans = await inParallel(routes, ROUTES_AT_ONCE, async route => {
     const input = await freshInput(deployment, route);
-    return {route, input, share: targetsOf(route, input).length + 1};
+    return {route, input, share: shareOf(route, input)};
   });
   const shares = plans.reduce((sum, {share}) => sum + share, 0);
 
