@@ -129,6 +129,9 @@ test('the slower of two desks is told, and sees what the other did', async () =>
   await see(page, 'Minho Kim · Wed 10 Mar, 09:00');
   await see(page, 'No new requests');
   await assertAccessible(page);
+
+  await tap(page, /signed in as Jisoo Park/i);
+  await see(page, 'Sign out');
 });
 
 test('a curator can only cancel a request at a place that has staff', async () => {

@@ -10,6 +10,7 @@ import {useAskForPush} from '../../store/push.js';
 import {useUser} from '../../store/session.js';
 import {BookingList} from './BookingList.jsx';
 import {PausedNotice} from './PausedNotice.jsx';
+import {SignedInAs} from './SignedInAs.jsx';
 
 const iconOfGroup = {
   new: 'inbox-outline',
@@ -38,7 +39,7 @@ export default function Inbox() {
   const refetch = () => Promise.all([bookings.refetch(), counts.refetch()]);
 
   return (
-    <Screen wide title={t('common.tabs.Inbox')}>
+    <Screen wide title={t('common.tabs.Inbox')} action={<SignedInAs />}>
       <BookingList
         query={{...bookings, refetch}}
         order={t(`desk.inbox.${group}.order`)}

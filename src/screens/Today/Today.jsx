@@ -18,6 +18,7 @@ import {
 } from '../../store/desk.js';
 import {useLanguage} from '../../strings/Language.jsx';
 import {BookingList} from '../Inbox/BookingList.jsx';
+import {SignedInAs} from '../Inbox/SignedInAs.jsx';
 
 export default function Today() {
   const {t} = useTranslation();
@@ -62,7 +63,7 @@ export default function Today() {
     />
   );
   return (
-    <Screen wide title={t('common.tabs.Today')}>
+    <Screen wide title={t('common.tabs.Today')} action={<SignedInAs />}>
       <BookingList
         query={search ? matches : today}
         order={t(search ? 'desk.today.matches' : 'desk.today.order')}
