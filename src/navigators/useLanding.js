@@ -1,11 +1,13 @@
 import {mayAccess} from '@ongi/rules/accounts/roles';
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
+import {nanoid} from '@reduxjs/toolkit';
 import {useEffect, useRef} from 'react';
 import {useSession} from '../store/session.js';
 import {screens} from './screens/index.js';
 import {tabsOf} from './tabs.js';
 
 const homeOf = user => ({
+  key: nanoid(),
   name: 'Home',
   state: {routes: [{name: tabsOf(user)[0]}]},
 });
@@ -35,10 +37,12 @@ export function useLanding(navigation) {
     const hasExpired = !user && ownerId;
     lastWho.current = who;
     if (hasChanged && !hasExpired && navigation.isReady()) {
+      const stack = navigation.getRootState();
       const routes = user
-        ? routesAfterSignIn(navigation.getRootState().routes, user)
+        ? routesAfterSignIn(stack.routes, user)
         : [homeOf(user)];
-      navigation.reset({index: routes.length - 1, routes});
+      // As the same stack, it also takes the sign-in steps out of a browser's history.
+      navigation.reset({...stack, index: routes.length - 1, routes});
     }
   }, [navigation, who, user, ownerId]);
 }

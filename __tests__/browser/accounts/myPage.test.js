@@ -19,7 +19,11 @@ const {server, open} = await appForThisFile({
 const {lastMailTo, post, signInWith} = accountSteps(server);
 
 test('Terms, Privacy and Support are readable signed out, and name the operator', async () => {
-  const page = await open('me');
+  const page = await open('no-such-page');
+  await see(page, "We couldn't find that");
+  await assertAccessible(page);
+  await tap(page, 'Go to the start');
+  await tap(page, 'My Page', 'tab');
   await see(page, 'Make yourself at home');
   await assertAccessible(page);
   for (const name of ['Terms', 'Privacy', 'Support']) {

@@ -38,8 +38,9 @@ async function signOut(page) {
 
 test('a visitor signs up by e-mail, and returns to the request that asked for it', async () => {
   const {place, program} = await server.addScene();
-  const path = `places/${place.id}/programs/${program.id}/request`;
+  const path = `places/${place.id}/programs/${program.id}`;
   const page = await open(path);
+  await tap(page, 'Request booking');
   await see(page, 'Sign in to request a visit');
   await see(page, 'Login with Kakao');
   await assertAccessible(page);
@@ -70,6 +71,9 @@ test('a visitor signs up by e-mail, and returns to the request that asked for it
   await field(page, 'Code from the e-mail').fill(code);
   await tap(page, 'Create account');
 
+  await page.waitForURL(`${path}/request`);
+  await see(page, 'When would you like to go?');
+  await page.goBack();
   await page.waitForURL(path);
   await page.goto('me');
   await see(page, 'Noor Haddad');

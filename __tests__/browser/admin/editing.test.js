@@ -7,6 +7,7 @@ import {
   PHONE,
   see,
   shown,
+  SMALL_PHONE,
   tap,
 } from '../../support/browser.js';
 import {curatorCalls, field} from '../../support/curator.js';
@@ -164,4 +165,15 @@ test('on a phone, a traveler is made staff, moved and removed, and feedback is h
   await assertAccessible(page);
   await tap(page, 'Mark handled');
   await see(page, 'Nothing to handle');
+});
+
+test('on a small phone, a failed list leaves its pinned action in view', async () => {
+  const page = await open('about:blank', {as: curator, viewport: SMALL_PHONE});
+  await page.route('**/admin/places?*', route => route.fulfill({status: 503}));
+  await page.goto('admin?section=places');
+  await see(page, "We couldn't load this");
+  const action = await shown(page, 'Add a place').boundingBox();
+  const tabBar = await page.getByRole('navigation').boundingBox();
+  assert.ok(action.y + action.height < tabBar.y);
+  await assertAccessible(page);
 });

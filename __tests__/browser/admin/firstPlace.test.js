@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import sharp from 'sharp';
+import {sql} from '../../../server/database/sql.js';
 import {accountSteps, codeIn, PASSWORD} from '../../support/accounts.js';
 import {
   appForThisFile,
@@ -39,6 +40,17 @@ async function addPhotos(page, ...colours) {
   await (await choosing).setFiles(await Promise.all(files));
 }
 
+async function saveThroughLostReply(page, label, resource) {
+  await page.route(
+    `${server.url}/admin/${resource}`,
+    route => route.fetch().then(() => route.abort()),
+    {times: 1},
+  );
+  await tap(page, label);
+  await see(page, "You're offline – try again");
+  await tap(page, label);
+}
+
 async function draftPlace(page) {
   await tap(page, 'Add a place');
   await field(page, 'Name').fill('Kiln House');
@@ -73,7 +85,7 @@ async function draftPlace(page) {
   await see(page, 'These look swapped. Latitude comes first: 37.58, 126.98');
   await assertAccessible(page);
   await field(page, 'Coordinates').fill('37.58, 126.98');
-  await tap(page, 'Save draft');
+  await saveThroughLostReply(page, 'Save draft', 'places');
 }
 
 async function workThroughChecklist(page) {
@@ -86,7 +98,7 @@ async function workThroughChecklist(page) {
   await field(page, 'Price in won').fill('45,000');
   await tap(page, 'Jet lag care', 'checkbox');
   await assertAccessible(page);
-  await tap(page, 'Save');
+  await saveThroughLostReply(page, 'Save', 'programs');
   await see(page, '₩45,000');
 
   await tap(page, 'Publish');
@@ -131,6 +143,8 @@ test('from an empty database, a curator publishes a place whose invited staff co
 
   const id = curator.url().split('/').pop();
   const place = await server.succeed('GET', `/places/${id}`);
+  assert.deepEqual(await server.db.many(sql`select id from places`), [{id}]);
+  assert.equal(place.programs.length, 1);
   assert.equal(place.photos.length, 2);
   assert.deepEqual(place, {
     ...place,

@@ -93,7 +93,9 @@ test('a place tells all that a visitor needs, and leads through a program to the
     'map.kakao.com',
   ]);
 
-  await page.getByRole('button', {name: program.title}).click();
+  await page.getByRole('button', {name: 'Choose a program'}).press('Enter');
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
   await seeAll(page, [
     'Foot bath',
     'Slow strokes.',

@@ -41,7 +41,7 @@ export function useScreenFocus() {
   };
 }
 
-/** Props for a pane that takes the focus as each record opens, so that Tab skips the rest of the list. */
+/** Props for a part of a screen that takes the focus at each new `openKey`. */
 export function usePaneFocus(openKey) {
   const pane = useRef(null);
   useEffect(() => {

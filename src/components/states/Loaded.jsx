@@ -1,5 +1,6 @@
 import {refusals} from '@ongi/rules/refusals';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useProblemText} from '../../strings/Language.jsx';
 import {Button} from '../controls/Button.jsx';
 import {useGoHome} from '../screen/navigation.js';
@@ -10,7 +11,7 @@ import {StaleBanner} from './StaleBanner.jsx';
 // A saved copy must not outlive the right to see it.
 const isGone = error => [403, 404].includes(error?.status);
 
-export function LoadFailure({query: {error, refetch}}) {
+function LoadFailure({query: {error, refetch}}) {
   const {t} = useTranslation();
   const goHome = useGoHome();
   const message = useProblemText(error.message);
@@ -44,7 +45,9 @@ export function Loaded({query, skeleton = <PageSkeleton />, children}) {
   const {currentData, error} = query;
   if (currentData === undefined || isGone(error)) {
     return error && !query.isFetching ? (
-      <LoadFailure query={query} />
+      <ScrollView contentContainerStyle={styles.failure}>
+        <LoadFailure query={query} />
+      </ScrollView>
     ) : (
       skeleton
     );
@@ -56,3 +59,5 @@ export function Loaded({query, skeleton = <PageSkeleton />, children}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({failure: {flexGrow: 1}});

@@ -1,9 +1,10 @@
-import {useDeferredValue, useRef} from 'react';
+import {useDeferredValue, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/controls/Button.jsx';
 import {useReducedMotion} from '../../components/hooks/useReducedMotion.js';
 import {Section} from '../../components/layout/Section.jsx';
+import {unringed, usePaneFocus} from '../../components/screen/focus.js';
 import {ActionBar, ScrollBody} from '../../components/screen/Screen.jsx';
 import {Text} from '../../components/Text.jsx';
 import {RatingsBlock} from '../PlaceReviews/RatingsBlock.jsx';
@@ -54,8 +55,15 @@ export function PlacePage({
   const page = useRef(null);
   const animated = !useReducedMotion();
   const programsTop = useRef(0);
+  const [jumps, setJumps] = useState(0);
+  const programsFocus = usePaneFocus(jumps);
+  useEffect(() => {
+    if (jumps > 0) {
+      page.current.scrollTo({y: programsTop.current, animated});
+    }
+  }, [jumps, animated]);
   // The top of the page is painted first, and what lies below the fold follows.
-  const showsAll = useDeferredValue(true, false);
+  const showsAll = useDeferredValue(true, false) || jumps > 0;
   return (
     <>
       <ScrollBody ref={page}>
@@ -75,7 +83,9 @@ export function PlacePage({
         </View>
         {showsAll && (
           <>
-            <Programs place={place} onOpen={onOpenProgram} />
+            <View {...programsFocus} style={unringed}>
+              <Programs place={place} onOpen={onOpenProgram} />
+            </View>
             <Practicalities place={place} />
             {!preview && <RatingsBlock place={place} />}
           </>
@@ -85,9 +95,7 @@ export function PlacePage({
         <ActionBar>
           <Button
             label={t('discover.place.chooseProgram')}
-            onPress={() =>
-              page.current.scrollTo({y: programsTop.current, animated})
-            }
+            onPress={() => setJumps(jumps + 1)}
           />
         </ActionBar>
       )}
