@@ -1,16 +1,47 @@
 import {bookingAt} from '@ongi/rules/bookings/states';
 import {placeSummary} from '@ongi/rules/places/views';
 import {found} from '@ongi/rules/refusals';
-import {sql} from '../database/sql.js';
+import {snakeCase} from 'change-case';
+import {readInstant} from '../database/database.js';
+import {raw, sql} from '../database/sql.js';
 
 // Queries on bookings call the table `b`.
 
-export const bookingColumns = sql`
-  b.id, b.seq, b.code, b.traveler_id, b.place_id, b.program_id, b.replaces_id,
-  b.options, b.party_size, b.note, b.preferences, b.status, b.confirmed_start,
-  b.decline_reason, b.suggested_times, b.cancel_reason, b.canceled_by,
-  b.program_title, b.program_title_ko, b.price_krw, b.duration_min,
-  b.refund_policy, b.unseen, b.created_at, b.updated_at`;
+const FIELDS = [
+  'id',
+  'seq',
+  'code',
+  'travelerId',
+  'placeId',
+  'programId',
+  'replacesId',
+  'options',
+  'partySize',
+  'note',
+  'preferences',
+  'status',
+  'confirmedStart',
+  'declineReason',
+  'suggestedTimes',
+  'cancelReason',
+  'canceledBy',
+  'programTitle',
+  'programTitleKo',
+  'priceKrw',
+  'durationMin',
+  'refundPolicy',
+  'unseen',
+  'createdAt',
+  'updatedAt',
+];
+const INSTANTS = ['confirmedStart', 'createdAt', 'updatedAt'];
+
+const columnOf = field => `b.${snakeCase(field)}`;
+
+export const bookingColumns = raw(FIELDS.map(columnOf).join());
+const columnsAsFields = raw(
+  FIELDS.map(field => `${columnOf(field)} as "${field}"`).join(),
+);
 
 /**
  * A request whose last slot has started, and whose lapse is not stored yet.
@@ -37,6 +68,19 @@ export const findBooking = async (db, id, scope) =>
       sql`select ${bookingColumns} from bookings b where b.id = ${id} and ${scope}`,
     ),
   );
+
+/** They come as one JSON value, which takes half as long to read as its hundreds of fields. */
+export async function newestBookings(db, scope, count) {
+  const {bookings} = await db.one(sql`
+    select coalesce(json_agg(newest order by seq desc), '[]') as bookings
+    from (select ${columnsAsFields} from bookings b where ${scope} order by b.seq desc limit ${count}) newest`);
+  for (const booking of bookings) {
+    for (const field of INSTANTS) {
+      booking[field] &&= readInstant(booking[field]);
+    }
+  }
+  return bookings;
+}
 
 /** A booking as the API gives it. */
 export async function presentBooking({catalog, clock}, booking) {

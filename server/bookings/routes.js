@@ -11,9 +11,9 @@ import {placeDetail} from '../places/detail.js';
 import {changeBooking} from './changes.js';
 import {withHistories, withHistory} from './history.js';
 import {
-  bookingColumns,
   findBooking,
   hasStatus,
+  newestBookings,
   ownedBy,
   presentBooking,
   presentPage,
@@ -51,15 +51,13 @@ export default async function bookingRoutes(app) {
       }),
     },
     async handler({user, query: {status, history, cursor, limit}}) {
-      const rows = await app.db.many(sql`
-        select ${bookingColumns} from bookings b
-        where ${ownedBy(user)}
-          ${when(status, sql`and ${hasStatus(status, app.clock.now())}`)}
-          ${when(cursor, sql`and b.seq < ${cursor?.[0]}`)}
-        order by b.seq desc limit ${limit + 1}`);
+      const scope = sql`${ownedBy(user)}
+        ${when(status, sql`and ${hasStatus(status, app.clock.now())}`)}
+        ${when(cursor, sql`and b.seq < ${cursor?.[0]}`)}`;
+      const rows = await newestBookings(app.db, scope, limit + 1);
       const page = await presentPage(
         app,
-        pageOf(rows, limit, ({seq}) => [seq]),
+        pageOf(rows, limit, ({seq}) => [String(seq)]),
       );
       return history === 'true'
         ? {...page, items: await withHistories(app, page.items)}
