@@ -57,6 +57,8 @@ export async function buildServer({settings, clock, browserBuildDir}) {
 
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendNotFound);
+  // A long text that holds Korean would be copied twice more on its way out.
+  app.setReplySerializer(body => Buffer.from(JSON.stringify(body)));
   readInputWithZod(app);
   addCommonHeaders(app);
   guardRoutes(app);

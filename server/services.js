@@ -1,7 +1,6 @@
 import {Bus} from './database/bus.js';
 import {openDatabase} from './database/database.js';
 import {createRateLimits} from './http/rateLimits.js';
-import {watchForRush} from './http/rush.js';
 import {createJobQueue} from './jobs/queue.js';
 import {createSweeps} from './jobs/sweeps.js';
 import {createKeyring} from './keyring.js';
@@ -32,7 +31,6 @@ export async function addServices(app, {settings, clock}) {
     mailer,
     rateLimits,
     catalog,
-    giveWay: watchForRush(app),
   };
   for (const [name, service] of Object.entries(services)) {
     app.decorate(name, service);

@@ -1,3 +1,4 @@
+import {oncePer} from '../oncePer.js';
 import {hasHours, isClosedOn, openingsAround} from '../places/hours.js';
 import {
   addDays,
@@ -34,7 +35,7 @@ export function offerRefusal({place, program}) {
   return place.requestsPaused ? bookingRefusals.paused : null;
 }
 
-function gridMinutes({place, program}, date) {
+function layOutGrid({place, program}, date) {
   const starts = new Set();
   for (const {start, end, openUntil} of openingsAround(place, date)) {
     for (let at = start; at < end; at += place.slotMinutes) {
@@ -49,6 +50,11 @@ function gridMinutes({place, program}, date) {
   }
   return starts;
 }
+
+const gridsOf = oncePer(() => ({}));
+
+const gridMinutes = (offer, date) =>
+  (gridsOf(offer)[date] ??= layOutGrid(offer, date));
 
 const isTooFar = (date, now) =>
   instantOf(date) - MAX_DAYS_AHEAD * DAY_MS > millisOf(now);

@@ -4,6 +4,8 @@ import {hasStatus} from './records.js';
 
 /** The job that tells people of events. Its payload is `{eventIds}`. */
 export const ANNOUNCE_EVENT = 'announce_booking_event';
+// Last in the queue, so that other lanes need not read past a backlog of these.
+const ANNOUNCE_PRIORITY = 2;
 
 /**
  * Runs `write`, an insert into or update of `bookings as b`, in one statement
@@ -30,7 +32,8 @@ export function writeWithEvents(
       where retry is not null
     ),
     job as (
-      select graphile_worker.add_job(${ANNOUNCE_EVENT}, json_build_object('eventIds', json_agg(id)))
+      select graphile_worker.add_job(
+        ${ANNOUNCE_EVENT}, json_build_object('eventIds', json_agg(id)), priority => ${ANNOUNCE_PRIORITY})
       from events having count(*) > 0
     )
     select written.* from written, job,

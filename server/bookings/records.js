@@ -2,7 +2,6 @@ import {bookingAt} from '@ongi/rules/bookings/states';
 import {placeSummary} from '@ongi/rules/places/views';
 import {found} from '@ongi/rules/refusals';
 import {snakeCase} from 'change-case';
-import {readInstant} from '../database/database.js';
 import {raw, sql} from '../database/sql.js';
 
 // Queries on bookings call the table `b`.
@@ -39,8 +38,15 @@ const INSTANTS = ['confirmedStart', 'createdAt', 'updatedAt'];
 const columnOf = field => `b.${snakeCase(field)}`;
 
 export const bookingColumns = raw(FIELDS.map(columnOf).join());
+
+const inIsoForm = column =>
+  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 const columnsAsFields = raw(
-  FIELDS.map(field => `${columnOf(field)} as "${field}"`).join(),
+  FIELDS.map(field => {
+    const column = columnOf(field);
+    return `${INSTANTS.includes(field) ? inIsoForm(column) : column} as "${field}"`;
+  }).join(),
 );
 
 /**
@@ -74,11 +80,6 @@ export async function newestBookings(db, scope, count) {
   const {bookings} = await db.one(sql`
     select coalesce(json_agg(newest order by seq desc), '[]') as bookings
     from (select ${columnsAsFields} from bookings b where ${scope} order by b.seq desc limit ${count}) newest`);
-  for (const booking of bookings) {
-    for (const field of INSTANTS) {
-      booking[field] &&= readInstant(booking[field]);
-    }
-  }
   return bookings;
 }
 

@@ -13,11 +13,9 @@ const {DATE, TIMESTAMPTZ} = pg.types.builtins;
 const DATE_ARRAY = 1182;
 const TEXT_ARRAY = 1009;
 
-export const readInstant = text => new Date(text).toISOString();
-
 // Dates and instants come back as the strings that the API and the rules use.
 const types = new pg.TypeOverrides();
-types.setTypeParser(TIMESTAMPTZ, readInstant);
+types.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
 types.setTypeParser(DATE, text => text);
 types.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY));
 

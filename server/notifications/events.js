@@ -69,10 +69,9 @@ async function announceEvent(app, event) {
   });
 }
 
-export async function announceEvents(app, {eventIds}) {
+export async function announceEvents(app, pace, {eventIds}) {
   for (const event of await findEvents(app.db, eventIds)) {
-    // Telling of a booking takes many times the work of storing it.
-    await app.giveWay();
+    await pace.giveWay();
     await announceEvent(app, event);
   }
 }

@@ -2,6 +2,7 @@ import {ANNOUNCE_EVENT} from '../bookings/history.js';
 import {mailNotice, pushNotice} from './delivery.js';
 import {announceEvents} from './events.js';
 import {MAIL_NOTICE, pushTaskOf} from './fanOut.js';
+import {createPace} from './pace.js';
 import {openPushServices} from './push/services.js';
 import {
   remindOfTomorrow,
@@ -15,14 +16,18 @@ export default async function notifications(app) {
   app.decorate('pushServices', openPushServices(app));
   app.register(notificationRoutes);
 
-  jobs.define(ANNOUNCE_EVENT, payload => announceEvents(app, payload), {
+  const pace = createPace(app.server);
+  jobs.define(ANNOUNCE_EVENT, payload => announceEvents(app, pace, payload), {
     lane: 'events',
   });
-  jobs.define(MAIL_NOTICE, notice => mailNotice(app, notice));
+  jobs.define(
+    MAIL_NOTICE,
+    pace.watching(notice => mailNotice(app, notice)),
+  );
   for (const platform of Object.keys(app.pushServices)) {
     jobs.define(
       pushTaskOf(platform),
-      notice => pushNotice(app, platform, notice),
+      pace.watching(notice => pushNotice(app, platform, notice)),
       {lane: platform},
     );
   }
