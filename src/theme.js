@@ -57,7 +57,7 @@ export const size = {
 // Phones find a weight by its file's name, and browsers by its number.
 const face = (name, fontWeight) =>
   Platform.select({
-    web: {fontFamily: 'Pretendard, sans-serif', fontWeight},
+    web: {fontFamily: 'OngiLatin, Pretendard, sans-serif', fontWeight},
     default: {fontFamily: `Pretendard-${name}`},
   });
 

@@ -1,8 +1,8 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {join} from 'node:path';
-import subsetFont from 'subset-font';
 import {normalizePath} from 'vite';
+import {emitSubset} from './emitSubset.js';
 
 const ICONS = '@react-native-vector-icons/material-design-icons';
 const require = createRequire(import.meta.url);
@@ -43,20 +43,12 @@ export function iconSubset(sourceDir) {
     },
     load: {
       filter: {id: /MaterialDesignIcons\.(json|ttf)$/},
-      async handler(id) {
+      handler(id) {
         if (id === glyphMapFile) {
           return JSON.stringify(glyphs);
         }
         const characters = String.fromCodePoint(...Object.values(glyphs));
-        const source = await subsetFont(readFileSync(fontFile), characters, {
-          targetFormat: 'woff2',
-        });
-        const asset = this.emitFile({
-          type: 'asset',
-          name: 'icons.woff2',
-          source,
-        });
-        return `export default import.meta.ROLLUP_FILE_URL_${asset};`;
+        return emitSubset(this, 'icons', fontFile, characters);
       },
     },
   };

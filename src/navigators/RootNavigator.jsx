@@ -7,6 +7,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import {useServerUrl} from '../components/hooks/serverUrl.js';
 import {useSession, useUser} from '../store/session.js';
 import {palette} from '../theme.js';
@@ -30,6 +31,15 @@ const theme = {
   },
 };
 const screenOptions = {headerShown: false};
+const stackOptions = Platform.select({
+  // A browser would lay the screen behind out anew on Back. screensBehind.css hides it instead.
+  web: {
+    ...screenOptions,
+    presentation: 'transparentModal',
+    contentStyle: {backgroundColor: palette.page},
+  },
+  default: screenOptions,
+});
 const renderTabBar = props => <TabBar {...props} />;
 
 // Every tab is routed, so a link to any of them can ask for a sign-in.
@@ -68,7 +78,7 @@ function Navigation() {
       linking={linking}
       documentTitle={{formatter}}
       onReady={() => setReady(true)}>
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Home" component={Home} />
         {stackNames.map(name => (
           <Stack.Screen key={name} name={name} component={ScreenGate} />

@@ -1,11 +1,9 @@
-import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
-import 'pretendard/dist/web/static/Pretendard-Bold.css';
-import 'pretendard/dist/web/static/Pretendard-Medium.css';
-import 'pretendard/dist/web/static/Pretendard-Regular.css';
 import {AppRegistry} from 'react-native';
+import {addFonts} from './fonts.js';
+import './screensBehind.css';
 
 export function mountApp(App, initialProps) {
-  document.fonts.add(new FontFace('MaterialDesignIcons', `url(${iconFont})`));
+  addFonts();
   AppRegistry.registerComponent('Ongi', () => App);
   AppRegistry.runApplication('Ongi', {
     initialProps,
