@@ -1,4 +1,5 @@
 import {bookingAt} from '@ongi/rules/bookings/states';
+import {isAnyOf} from '@reduxjs/toolkit';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 import {useServerNow} from './clock.js';
@@ -13,7 +14,8 @@ const bookingData = serverData.injectEndpoints({
     myBookings: pagedEndpoint(build, {
       fetchPage: (api, {cursor}) =>
         api.bookings.list({cursor, limit: BOOKINGS_PER_PAGE, history: true}),
-      providesTags: ['Booking'],
+      // Too long to fetch at each change: see sagas/listedBookings.js.
+      providesTags: ['MyBookings'],
       ...keptForUser,
     }),
     myBooking: build.query({
@@ -38,11 +40,11 @@ const bookingData = serverData.injectEndpoints({
     }),
     requestBooking: build.mutation({
       query: request => api => api.bookings.request(request),
-      invalidatesTags: ['Booking'],
+      invalidatesTags: ['Booking', 'MyBookings'],
     }),
     cancelMyBooking: build.mutation({
       query: input => api => api.bookings.cancel(input),
-      invalidatesTags: ['Booking'],
+      invalidatesTags: ['Booking', 'MyBookings'],
     }),
     sendVisitMessage: build.mutation({
       query: input => api => api.bookings.sendMessage(input),
@@ -63,8 +65,15 @@ export const {
   useMarkBookingSeenMutation,
 } = bookingData;
 
-export const {myBookings, bookingPlace} = bookingData.endpoints;
-const {myBooking, unseenBookings} = bookingData.endpoints;
+export const {myBookings, myBooking, bookingPlace} = bookingData.endpoints;
+const {unseenBookings, sendVisitMessage, markBookingSeen} =
+  bookingData.endpoints;
+
+/** Matches the writes that change no booking but their own. */
+export const isSmallChange = isAnyOf(
+  sendVisitMessage.matchFulfilled,
+  markBookingSeen.matchFulfilled,
+);
 
 export const itemsOf = data => data?.pages.flatMap(page => page.items) ?? [];
 

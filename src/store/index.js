@@ -4,6 +4,7 @@ import {clockSlice} from './clock.js';
 import {offlineRetention} from './offlineRetention.js';
 import {bookedPlacesSaga} from './sagas/bookedPlaces.js';
 import {connectionSaga} from './sagas/connection.js';
+import {listedBookingsSaga} from './sagas/listedBookings.js';
 import {liveSaga} from './sagas/live.js';
 import {offlineCacheSaga} from './sagas/offlineCache.js';
 import {pushSaga} from './sagas/push.js';
@@ -15,6 +16,7 @@ const sagas = [
   offlineCacheSaga,
   bookedPlacesSaga,
   connectionSaga,
+  listedBookingsSaga,
   liveSaga,
   pushSaga,
   sessionSaga,

@@ -24,7 +24,7 @@ async function callApi(call, {extra: {api}}, {keptFor} = {}) {
 export const serverData = createApi({
   reducerPath: 'serverData',
   baseQuery: callApi,
-  tagTypes: ['Account', 'Booking', 'Place', 'Review'],
+  tagTypes: ['Account', 'Booking', 'MyBookings', 'Place', 'Review'],
   endpoints: () => ({}),
   // What is known shows at once, and is then fetched afresh.
   keepUnusedDataFor: Infinity,

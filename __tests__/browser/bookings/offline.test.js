@@ -135,3 +135,23 @@ test('bookings still show when saved places cannot be read, and a stuck request 
   await see(page, 'No response');
   await see(page, 'The request ended unanswered');
 });
+
+test('a live change fetches only its own booking, and outlasts a restart offline', async () => {
+  const scene = await server.addScene();
+  const page = await open('bookings', {as: scene.traveler});
+  await page.waitForLoadState('networkidle');
+  const {id} = await server.addBooking(scene);
+  await waitForSavedPlaces(page, 1);
+
+  await page.route(/\/bookings\?/, route => route.abort());
+  await server.succeed('POST', `/staff/bookings/${id}/confirm`, {
+    as: scene.staff,
+    body: {date: '2027-03-16', slot: '15:00'},
+  });
+  await see(page, 'Open visit pass');
+
+  await cutConnection(page);
+  await page.reload();
+  await see(page, 'Offline');
+  await see(page, 'Open visit pass');
+});

@@ -18,7 +18,7 @@ const BURST_MS = 150;
 const FIRST_PAUSE_MS = 500;
 const LONGEST_PAUSE_MS = 15_000;
 
-const bookingsChanged = createAction('live/bookingsChanged');
+export const bookingChanged = createAction('live/bookingChanged');
 
 // Random, so that phones do not all return at once to a restarted server.
 const pauseAfter = failures =>
@@ -47,9 +47,9 @@ function* followSocket() {
         hasWorked = true;
         yield call(followAccess, event);
       }
-      // Anything may have changed before the socket was ready.
+      // Anything may have changed before the socket was ready, so that has no id.
       if (event.type === 'ready' || event.type === 'booking') {
-        yield put(bookingsChanged());
+        yield put(bookingChanged({id: event.id}));
       }
     }
   } finally {
@@ -66,7 +66,7 @@ function* reconnectForever() {
 }
 
 export function* liveSaga() {
-  yield throttle(BURST_MS, bookingsChanged.match, function* () {
+  yield throttle(BURST_MS, bookingChanged.match, function* () {
     yield put(serverData.util.invalidateTags(['Booking']));
   });
   yield whileSignedIn(function* () {

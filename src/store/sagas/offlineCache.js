@@ -13,12 +13,11 @@ const prefixOf = user => `${USERS}${user.id}|`;
 const PAGE_MARK = '|page|';
 const pageKey = (key, index) => `${key}${PAGE_MARK}${index}`;
 
-function* keepEntry({meta}) {
-  const {queryCacheKey} = meta.arg;
+/** Stores a query's result. Of a list's pages it writes `onlyPage`, if that is given. */
+export function* keepEntry(queryCacheKey, keptFor, onlyPage) {
   const entry = yield select(state => state.serverData.queries[queryCacheKey]);
   const user = yield select(selectUser);
-  const prefix =
-    meta.baseQueryMeta.keptFor === 'anyone' ? ANYONE : user && prefixOf(user);
+  const prefix = keptFor === 'anyone' ? ANYONE : user && prefixOf(user);
   if (!prefix || entry?.status !== 'fulfilled') {
     return;
   }
@@ -26,9 +25,17 @@ function* keepEntry({meta}) {
   const {pages = [], pageParams} = entry.data;
   yield all([
     writeStored(key, pageParams ? {...entry, data: {pageParams}} : entry),
-    ...pages.map((page, index) => writeStored(pageKey(key, index), page)),
+    ...pages.flatMap((page, index) =>
+      onlyPage === undefined || page === pages.at(onlyPage)
+        ? writeStored(pageKey(key, index), page)
+        : [],
+    ),
   ]);
 }
+
+// A fetch with a direction has only added a last page.
+const keepResult = ({meta: {arg, baseQueryMeta}}) =>
+  keepEntry(arg.queryCacheKey, baseQueryMeta.keptFor, arg.direction && -1);
 
 function* readEntry(key) {
   const entry = yield readStored(key);
@@ -73,5 +80,5 @@ export function* wipeUsersCache() {
 }
 
 export function* offlineCacheSaga() {
-  yield takeEvery(isKeptResult, keepEntry);
+  yield takeEvery(isKeptResult, keepResult);
 }
