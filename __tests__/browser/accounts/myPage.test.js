@@ -66,6 +66,19 @@ test('a profile is edited, and keeps its input through a bad number and being of
   await assertAccessible(page);
 });
 
+test('a Korean reader finds a country by its Korean name, even half typed', async () => {
+  const page = await open('me/profile', {
+    as: await server.addStaff(await server.addPlace(), {
+      preferredLanguage: 'ko',
+    }),
+  });
+  await tap(page, '국가: 대한민국');
+  await see(page, '가나');
+  await page.getByRole('searchbox').fill('독이');
+  await tap(page, /^독일/);
+  await page.getByRole('button', {name: '국가: 독일'}).waitFor();
+});
+
 test('a desk switches itself to Korean', async () => {
   const page = await open('me', {
     as: await server.addStaff(await server.addPlace()),

@@ -9,10 +9,11 @@ import {Icon} from '../Icon.jsx';
 import {Stack} from '../layout/Layout.jsx';
 import {MenuRow} from '../layout/Row.jsx';
 import {Text} from '../Text.jsx';
-import {useWorldName} from './useWorldName.js';
+import {useWorldList, useWorldName} from './useWorldName.js';
 
-function Entries({list, optional, value, onPick}) {
+function Entries({list: english, optional, value, onPick}) {
   const {t} = useTranslation();
+  const list = useWorldList(english);
   const [search, setSearch] = useState('');
   const matches = searchList(list, search);
   const chosen = entryOf(list, value);
