@@ -5,6 +5,9 @@ import {addDays, koreaDate, koreaTime} from './time.js';
 // Until this time, people still think of it as the night before.
 const NIGHT_ENDS = '05:00';
 
+// Moment's own parsing of a string takes several times as long.
+const dayOf = date => moment.utc(Date.parse(date));
+
 const koreanWeekday = day => '일월화수목금토'[day.day()];
 
 const wordings = {
@@ -30,11 +33,11 @@ export const isAfterMidnight = time => time < NIGHT_ENDS;
 
 /** "Tue 16 Mar" */
 export const formatDate = (date, language = 'en') =>
-  wordings[language].date(moment.utc(date));
+  wordings[language].date(dayOf(date));
 
 /** "Friday night", for a Saturday. */
 export const formatNightBefore = (date, language = 'en') =>
-  wordings[language].night(moment.utc(addDays(date, -1)));
+  wordings[language].night(dayOf(addDays(date, -1)));
 
 /** "10:00", or "01:00 (Friday night)" */
 export const formatTime = ({date, slot}, language = 'en') =>

@@ -8,6 +8,9 @@ function translatorFor(lng) {
     lng,
     fallbackLng: 'en',
     resources: {en: {translation: english}, ko: {translation: korean}},
+    nsSeparator: false,
+    // A translator keeps its language, so no component need listen for a change.
+    react: {bindI18n: ''},
     // Text components never read their content as markup.
     interpolation: {escapeValue: false},
   });

@@ -41,6 +41,7 @@ test('a new request is listed, counted, and confirmed in two taps', async () => 
   await assertAccessible(page);
   await tap(page, 'Confirm Tue 16 Mar, 10:00');
   await see(page, 'Jisoo Park · Wed 10 Mar, 09:00');
+  await page.getByRole('main').locator(':focus').waitFor();
   assert.equal(
     (await travelerSees(scene, booking)).confirmedStart,
     '2027-03-16T01:00:00.000Z',

@@ -1,7 +1,7 @@
 import {formatDate} from '@ongi/rules/format';
 import {WEEKDAYS} from '@ongi/rules/time';
 import moment from 'moment';
-import {createContext, memo, useContext, useState} from 'react';
+import {createContext, memo, useContext, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import MonthGrid from 'react-native-calendars/src/calendar';
@@ -9,6 +9,7 @@ import {useLanguage} from '../../strings/Language.jsx';
 import {palette, radius, space, TIGHT_TEXT_SCALE} from '../../theme.js';
 import {IconButton} from '../controls/IconButton.jsx';
 import {Tappable} from '../controls/Tappable.jsx';
+import {useSteadyHandler} from '../hooks/useSteadyHandler.js';
 import {Inline} from '../layout/Layout.jsx';
 import {Text} from '../Text.jsx';
 
@@ -16,14 +17,14 @@ const SUNDAY_FIRST = ['sun', ...WEEKDAYS.slice(0, 6)];
 
 const DaysContext = createContext(null);
 
-// The library's own day states follow the phone's "today", so only its grid is used.
-function Day({date: {dateString, day}}) {
-  const {selected, isEnabled, onPress, first, last} = useContext(DaysContext);
-  const language = useLanguage();
-  const checked = selected.includes(dateString);
-  const enabled =
-    checked ||
-    (dateString >= first && dateString <= last && isEnabled(dateString));
+const DayButton = memo(function ButtonOfDay({
+  dateString,
+  day,
+  language,
+  checked,
+  enabled,
+  onPress,
+}) {
   const restingColor = enabled ? 'heading' : 'fieldBorder';
   return (
     <Tappable
@@ -45,7 +46,28 @@ function Day({date: {dateString, day}}) {
       </View>
     </Tappable>
   );
+});
+
+// The library's own day states follow the phone's "today", so only its grid is used.
+function Day({date: {dateString, day}}) {
+  const {selected, isEnabled, first, last, ...shared} = useContext(DaysContext);
+  const checked = selected.includes(dateString);
+  const isOffered = useMemo(
+    () => dateString >= first && dateString <= last && isEnabled(dateString),
+    [dateString, first, last, isEnabled],
+  );
+  return (
+    <DayButton
+      {...shared}
+      dateString={dateString}
+      day={day}
+      checked={checked}
+      enabled={checked || isOffered}
+    />
+  );
 }
+
+const anyDate = () => true;
 
 const NoHeader = () => null;
 
@@ -68,10 +90,12 @@ export function Calendar({
   last,
   opensOn = first,
   selected,
-  isEnabled = () => true,
+  isEnabled = anyDate,
   onPress,
 }) {
   const {t} = useTranslation();
+  const language = useLanguage();
+  const press = useSteadyHandler(onPress);
   const [month, setMonth] = useState(opensOn.slice(0, 7));
   const turn = months =>
     setMonth(moment.utc(month).add(months, 'month').format('YYYY-MM'));
@@ -106,7 +130,8 @@ export function Calendar({
           </Text>
         ))}
       </Inline>
-      <DaysContext value={{selected, isEnabled, onPress, first, last}}>
+      <DaysContext
+        value={{selected, isEnabled, first, last, language, onPress: press}}>
         <Grid month={month} />
       </DaysContext>
     </View>

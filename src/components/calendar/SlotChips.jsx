@@ -3,9 +3,11 @@ import {
   formatSlot,
   isAfterMidnight,
 } from '@ongi/rules/format';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../../strings/Language.jsx';
 import {Chip, ChipGroup} from '../controls/Chip.jsx';
+import {useSteadyHandler} from '../hooks/useSteadyHandler.js';
 import {Stack} from '../layout/Layout.jsx';
 import {Text} from '../Text.jsx';
 
@@ -21,10 +23,29 @@ const partOf = slot =>
     ? 'afterMidnight'
     : Object.keys(PART_ENDS).find(part => slot < PART_ENDS[part]);
 
+const SlotChip = memo(function ChipOfSlot({
+  date,
+  slot,
+  language,
+  selected,
+  onPress,
+}) {
+  return (
+    <Chip
+      label={slot}
+      aria-label={formatSlot({date, slot}, language)}
+      selected={selected}
+      plain
+      onPress={() => onPress(slot)}
+    />
+  );
+});
+
 /** One date's slots, grouped by the part of the day. */
 export function SlotChips({date, slots, selected, onPress}) {
   const {t} = useTranslation();
   const language = useLanguage();
+  const press = useSteadyHandler(onPress);
   return [...new Set(slots.map(partOf))].map(part => {
     const label = t(`common.dayParts.${part}`, {
       night: formatNightBefore(date, language),
@@ -36,13 +57,13 @@ export function SlotChips({date, slots, selected, onPress}) {
           {slots
             .filter(slot => partOf(slot) === part)
             .map(slot => (
-              <Chip
+              <SlotChip
                 key={slot}
-                label={slot}
-                aria-label={formatSlot({date, slot}, language)}
+                date={date}
+                slot={slot}
+                language={language}
                 selected={selected.includes(slot)}
-                plain
-                onPress={() => onPress(slot)}
+                onPress={press}
               />
             ))}
         </ChipGroup>

@@ -28,8 +28,8 @@ export const Photo = memo(function ServerPhoto({
   style,
 }) {
   const serverUrl = useServerUrl();
-  // When a card is refilled, its words are painted before its picture is set up.
-  const isDue = useDeferredValue(url) === url;
+  // The words round a picture are painted before it is set up.
+  const isDue = useDeferredValue(url, null) === url;
   return (
     <View aria-hidden={!label} style={[styles.frame, style]}>
       {Boolean(url) && isDue && (

@@ -1,4 +1,5 @@
 import {formatDuration, formatPrice} from '@ongi/rules/format';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Inline, Stack} from '../layout/Layout.jsx';
@@ -6,7 +7,12 @@ import {Photo} from '../photos/Photo.jsx';
 import {Text} from '../Text.jsx';
 
 /** What is being booked: photo, place, title, duration and price. */
-export function ProgramPreview({photo, placeName, title, terms}) {
+export const ProgramPreview = memo(function PreviewOfProgram({
+  photo,
+  placeName,
+  title,
+  terms,
+}) {
   const {t} = useTranslation();
   const price = formatPrice(terms.priceKrw);
   const summary = [
@@ -27,7 +33,7 @@ export function ProgramPreview({photo, placeName, title, terms}) {
       </Stack>
     </Inline>
   );
-}
+});
 
 const styles = StyleSheet.create({
   photo: {width: 80, height: 80, alignSelf: 'flex-start'},

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {startTransition, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -41,7 +41,8 @@ export function Screen({title, action, wide, children}) {
   const {top, bottom, left, right} = useSafeAreaInsets();
   useEffect(() => {
     if (!isCovered) {
-      navigation.setOptions({title});
+      // This renders the navigator again, which can wait until the screen is painted.
+      startTransition(() => navigation.setOptions({title}));
     }
   }, [navigation, title, isCovered]);
 

@@ -22,8 +22,8 @@ export function LazyList({onRefresh, empty, ...props}) {
       keyboardShouldPersistTaps="handled"
       // A browser would take any scroll for a drag, also one that typing causes.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      initialNumToRender={8}
-      maxToRenderPerBatch={4}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
       windowSize={5}
       contentContainerStyle={styles.content}
       {...props}

@@ -34,8 +34,8 @@ function AffectedBookings({bookings, date, now}) {
             leadDate={date}
             now={now}
             style={styles.row}
-            onPress={() =>
-              navigation.navigate('DeskBooking', {bookingId: booking.id})
+            onOpen={bookingId =>
+              navigation.navigate('DeskBooking', {bookingId})
             }
           />
         ))}

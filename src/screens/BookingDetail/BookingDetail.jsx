@@ -1,7 +1,8 @@
 import {canMessageDesk} from '@ongi/rules/bookings/visit';
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BelowFold} from '../../components/layout/BelowFold.jsx';
 import {Stack} from '../../components/layout/Layout.jsx';
 import {ProgramPreview} from '../../components/places/ProgramPreview.jsx';
 import {Screen, ScrollBody} from '../../components/screen/Screen.jsx';
@@ -21,7 +22,8 @@ import {Progress} from './Progress.jsx';
 import {SuggestedTimes} from './SuggestedTimes.jsx';
 import {useScrollToNews} from './useScrollToNews.js';
 
-function useMarkedSeen({id, status, unseen}) {
+// A component of its own, so that leaving the screen does not render the page again.
+function MarkedSeen({booking: {id, status, unseen}}) {
   const isFocused = useIsFocused();
   const [markSeen] = useMarkBookingSeenMutation();
   useEffect(() => {
@@ -29,15 +31,15 @@ function useMarkedSeen({id, status, unseen}) {
       markSeen({id, status});
     }
   }, [markSeen, id, status, unseen, isFocused]);
+  return null;
 }
 
-function Booking({booking}) {
+const Booking = memo(function OpenBooking({booking}) {
   const now = useServerNow();
   const scrollView = useScrollToNews(booking.status);
   // The booking as it stood when its traveler chose to cancel it.
   const [canceling, setCanceling] = useState(null);
   const [conflict, setConflict] = useState(null);
-  useMarkedSeen(booking);
 
   function startCanceling() {
     setConflict(null);
@@ -46,6 +48,7 @@ function Booking({booking}) {
 
   return (
     <>
+      <MarkedSeen booking={booking} />
       <ScrollBody ref={scrollView}>
         <Progress booking={booking} now={now} />
         {booking.suggestedTimes.length > 0 && (
@@ -61,8 +64,10 @@ function Booking({booking}) {
           />
           <BookingFacts booking={booking} />
         </Stack>
-        <BookingMenu booking={booking} now={now} onCancel={startCanceling} />
-        <History booking={booking} />
+        <BelowFold>
+          <BookingMenu booking={booking} now={now} onCancel={startCanceling} />
+          <History booking={booking} />
+        </BelowFold>
       </ScrollBody>
       <NextStepBar booking={booking} problem={conflict} />
       {canceling && (
@@ -74,7 +79,7 @@ function Booking({booking}) {
       )}
     </>
   );
-}
+});
 
 export default function BookingDetail({route}) {
   const {t} = useTranslation();

@@ -1,6 +1,7 @@
 import {COUNTRIES} from '@ongi/rules/accounts/world';
 import {timeAt} from '@ongi/rules/bookings/slots';
 import {formatPrice} from '@ongi/rules/format';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useWorldName} from '../../components/account/useWorldName.js';
 import {Band} from '../../components/layout/Band.jsx';
@@ -28,7 +29,7 @@ function VisitTime({booking}) {
   );
 }
 
-export function BookingHeader({booking}) {
+export const BookingHeader = memo(function HeadOfBooking({booking}) {
   const {t, language, guestName, partyText, placeName, programText} =
     useDeskWords();
   const isCurator = useUser()?.role === 'curator';
@@ -66,7 +67,7 @@ export function BookingHeader({booking}) {
       </Stack>
     </Band>
   );
-}
+});
 
 const styles = StyleSheet.create({
   time: {

@@ -1,10 +1,12 @@
 import {bookingAt} from '@ongi/rules/bookings/states';
 import {timesAhead} from '@ongi/rules/desk/closings';
 import {mayAnswer} from '@ongi/rules/desk/permissions';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CallButton} from '../../components/controls/CallButton.jsx';
+import {BelowFold} from '../../components/layout/BelowFold.jsx';
 import {Stack} from '../../components/layout/Layout.jsx';
+import {unringed, usePaneFocus} from '../../components/screen/focus.js';
 import {ScrollBody} from '../../components/screen/Screen.jsx';
 import {Loaded} from '../../components/states/Loaded.jsx';
 import {ProblemNotice} from '../../components/states/Notice.jsx';
@@ -22,7 +24,7 @@ import {RequestedTimes} from './RequestedTimes.jsx';
 
 const sheets = {decline: DeclineSheet, cancel: CancelSheet};
 
-function OpenBooking({stored}) {
+const OpenBooking = memo(function BookingAtDesk({stored}) {
   const {t} = useTranslation();
   const now = useServerNow();
   const booking = bookingAt(stored, now);
@@ -30,6 +32,9 @@ function OpenBooking({stored}) {
   const [pickedStart, setPickedStart] = useState(null);
   const [sheet, setSheet] = useState(null);
   const [conflict, setConflict] = useState(null);
+  // An answer takes away the button that had the focus.
+  const [answers, setAnswers] = useState(0);
+  const panelFocus = usePaneFocus(answers);
 
   // A picked time that starts meanwhile is not swapped for another unasked.
   const time = timesAhead(booking, now).find(
@@ -41,10 +46,11 @@ function OpenBooking({stored}) {
   function settle(refusal) {
     setSheet(null);
     setConflict(refusal);
+    setAnswers(count => count + 1);
   }
 
   return (
-    <>
+    <Stack gap="none" grow {...panelFocus} style={unringed}>
       {conflict && (
         <Stack padded>
           <ProblemNotice problem={conflict} />
@@ -69,7 +75,9 @@ function OpenBooking({stored}) {
             <CallButton phone={phone} label={t('desk.booking.call', {phone})} />
           </Stack>
         ) : null}
-        <History booking={booking} />
+        <BelowFold>
+          <History booking={booking} />
+        </BelowFold>
       </ScrollBody>
       <AnswerBar
         booking={booking}
@@ -87,9 +95,9 @@ function OpenBooking({stored}) {
           onClose={() => setSheet(null)}
         />
       )}
-    </>
+    </Stack>
   );
-}
+});
 
 /** One booking as a desk sees it, with its actions pinned below. It fills its parent. */
 export function BookingPanel({bookingId}) {

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useSteadyHandler} from '../../components/hooks/useSteadyHandler.js';
 import {SplitView, useIsWide} from '../../components/layout/SplitView.jsx';
 import {RowsSkeleton} from '../../components/skeleton/Skeleton.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
@@ -22,10 +23,11 @@ export function BookingList({query, header, order, empty}) {
   const isWide = useIsWide();
   const now = useServerNow();
   const [openId, setOpenId] = useState(null);
-  const open = bookingId =>
+  const open = useSteadyHandler(bookingId =>
     isWide
       ? setOpenId(bookingId)
-      : navigation.navigate('DeskBooking', {bookingId});
+      : navigation.navigate('DeskBooking', {bookingId}),
+  );
   const hasRows = query.currentData?.pages[0].items.length > 0;
 
   const list = (
@@ -48,7 +50,7 @@ export function BookingList({query, header, order, empty}) {
             stored={item}
             now={now}
             current={isWide && item.id === openId}
-            onPress={() => open(item.id)}
+            onOpen={open}
           />
         )}
       />

@@ -6,6 +6,7 @@ import {
   formatNightBefore,
   isAfterMidnight,
 } from '@ongi/rules/format';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useReasonText} from '../../components/hooks/useReasonText.js';
 import {Icon} from '../../components/Icon.jsx';
@@ -82,13 +83,19 @@ function Flags({booking, now}) {
 }
 
 /** Of several requested times it shows the first, or the first on `leadDate`. */
-export function BookingRow({stored, now, leadDate, ...props}) {
+export const BookingRow = memo(function RowOfBooking({
+  stored,
+  now,
+  leadDate,
+  onOpen,
+  ...props
+}) {
   const {guestName, partyText, placeName, programText} = useDeskWords();
   const booking = bookingAt(stored, now);
   const reason = useReasonText(booking);
   const isCurator = useUser()?.role === 'curator';
   return (
-    <Row {...props}>
+    <Row {...props} onPress={() => onOpen(stored.id)}>
       <TimeTile
         times={timesToShow(booking, now, leadDate)}
         isLive={deskGroupOf(booking) !== 'past'}
@@ -119,7 +126,7 @@ export function BookingRow({stored, now, leadDate, ...props}) {
       <Icon name="chevron-right" color="fieldBorder" />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,5 +1,6 @@
 import {cardOf} from '@ongi/rules/places/cards';
 import {koreaDate} from '@ongi/rules/time';
+import {memo} from 'react';
 import {Stack} from '../../components/layout/Layout.jsx';
 import {Screen} from '../../components/screen/Screen.jsx';
 import {Bone, Skeleton} from '../../components/skeleton/Skeleton.jsx';
@@ -38,25 +39,32 @@ function Heart({place}) {
   );
 }
 
+// The screens above this one fetch the place again, which must not render it all anew.
+const Place = memo(function LinkedPlace({place, navigation, params}) {
+  const openReviews = () =>
+    navigation.navigate('PlaceReviews', {placeId: params.placeId});
+  return (
+    <PlacePage
+      place={place}
+      titleAction={place.published && <Heart place={place} />}
+      onOpenReviews={place.published ? openReviews : undefined}
+      onOpenProgram={programId =>
+        navigation.navigate('ProgramDetail', {...params, programId})
+      }
+    />
+  );
+});
+
 export default function PlaceDetail({navigation, route: {params}}) {
   const query = useRoutedPlaceQuery(params);
   const known = query.error?.status === 404 ? null : query.currentData;
-  const openReviews = () =>
-    navigation.navigate('PlaceReviews', {placeId: params.placeId});
   return (
     <Screen
       title={known?.name}
       action={known?.published && <ShareButton place={known} />}>
       <Loaded query={query} skeleton={<PlaceSkeleton />}>
         {place => (
-          <PlacePage
-            place={place}
-            titleAction={place.published && <Heart place={place} />}
-            onOpenReviews={place.published ? openReviews : undefined}
-            onOpenProgram={programId =>
-              navigation.navigate('ProgramDetail', {...params, programId})
-            }
-          />
+          <Place place={place} navigation={navigation} params={params} />
         )}
       </Loaded>
     </Screen>

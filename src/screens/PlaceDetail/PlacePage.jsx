@@ -1,8 +1,9 @@
-import {useDeferredValue, useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/controls/Button.jsx';
 import {useReducedMotion} from '../../components/hooks/useReducedMotion.js';
+import {BelowFold} from '../../components/layout/BelowFold.jsx';
 import {Section} from '../../components/layout/Section.jsx';
 import {unringed, usePaneFocus} from '../../components/screen/focus.js';
 import {ActionBar, ScrollBody} from '../../components/screen/Screen.jsx';
@@ -62,8 +63,6 @@ export function PlacePage({
       page.current.scrollTo({y: programsTop.current, animated});
     }
   }, [jumps, animated]);
-  // The top of the page is painted first, and what lies below the fold follows.
-  const showsAll = useDeferredValue(true, false) || jumps > 0;
   return (
     <>
       <ScrollBody ref={page}>
@@ -81,15 +80,13 @@ export function PlacePage({
           />
           <Character place={place} />
         </View>
-        {showsAll && (
-          <>
-            <View {...programsFocus} style={unringed}>
-              <Programs place={place} onOpen={onOpenProgram} />
-            </View>
-            <Practicalities place={place} />
-            {!preview && <RatingsBlock place={place} />}
-          </>
-        )}
+        <BelowFold isWanted={jumps > 0}>
+          <View {...programsFocus} style={unringed}>
+            <Programs place={place} onOpen={onOpenProgram} />
+          </View>
+          <Practicalities place={place} />
+          {!preview && <RatingsBlock place={place} />}
+        </BelowFold>
       </ScrollBody>
       {!preview && place.programs.length > 0 && (
         <ActionBar>

@@ -1,6 +1,7 @@
 import {bookingRefusals} from '@ongi/rules/bookings/refusals';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/controls/Button.jsx';
+import {useSteadyHandler} from '../../components/hooks/useSteadyHandler.js';
 import {Screen} from '../../components/screen/Screen.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {Loaded} from '../../components/states/Loaded.jsx';
@@ -22,8 +23,9 @@ export default function ProgramDetail({navigation, route: {params}}) {
   const {programId, ...placeParams} = params;
   const query = useRoutedPlaceQuery(placeParams);
   const program = query.currentData?.programs.find(({id}) => id === programId);
-  const openPlace = () =>
-    navigation.navigate('PlaceDetail', placeParams, {pop: true});
+  const openPlace = useSteadyHandler(() =>
+    navigation.navigate('PlaceDetail', placeParams, {pop: true}),
+  );
   return (
     <Screen title={t('discover.program.title')}>
       <Loaded query={query}>

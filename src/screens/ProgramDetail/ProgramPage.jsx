@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Stack} from '../../components/layout/Layout.jsx';
@@ -13,7 +14,11 @@ import {ConcernTags, PriceAndDuration} from '../PlaceDetail/ProgramFacts.jsx';
 const photoFor = ({photos, programs}, program) =>
   photos[programs.indexOf(program) % photos.length];
 
-export function ProgramPage({place, program, onOpenPlace}) {
+export const ProgramPage = memo(function PageOfProgram({
+  place,
+  program,
+  onOpenPlace,
+}) {
   const {t} = useTranslation();
   const photo = photoFor(place, program);
   return (
@@ -57,7 +62,7 @@ export function ProgramPage({place, program, onOpenPlace}) {
       />
     </ScrollBody>
   );
-}
+});
 
 const styles = StyleSheet.create({
   photo: {aspectRatio: 2, borderRadius: 0},

@@ -1,18 +1,23 @@
 import {formatPrice} from '@ongi/rules/format';
+import {memo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Band} from '../../components/layout/Band.jsx';
 import {Fact} from '../../components/layout/Row.jsx';
 import {Section} from '../../components/layout/Section.jsx';
 
-export function BeforeSending({form, offer: {place, program}, outlook}) {
+export const BeforeSending = memo(function TermsOfRequest({
+  control,
+  offer: {place, program},
+  outlook,
+}) {
   const {t} = useTranslation();
-  const count = useWatch({control: form.control, name: 'partySize'});
+  const count = useWatch({control, name: 'partySize'});
   return (
     <Band>
       <Section title={t('bookings.form.beforeSending')}>
         <Fact icon="clock-outline" label={t('bookings.outlook.label')}>
-          {outlook.text}
+          {outlook}
         </Fact>
         {program.priceKrw !== 0 && (
           <Fact icon="wallet-outline" label={t('bookings.form.payment')}>
@@ -33,4 +38,4 @@ export function BeforeSending({form, offer: {place, program}, outlook}) {
       </Section>
     </Band>
   );
-}
+});

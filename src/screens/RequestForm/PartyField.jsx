@@ -1,4 +1,5 @@
 import {MAX_PARTY_SIZE} from '@ongi/rules/bookings/limits';
+import {memo} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipGroup} from '../../components/controls/Chip.jsx';
@@ -6,9 +7,9 @@ import {Section} from '../../components/layout/Section.jsx';
 
 const SIZES = Array.from({length: MAX_PARTY_SIZE}, (_, index) => index + 1);
 
-export function PartyField({form}) {
+export const PartyField = memo(function SizeOfParty({control}) {
   const {t} = useTranslation();
-  const {field} = useController({control: form.control, name: 'partySize'});
+  const {field} = useController({control, name: 'partySize'});
   return (
     <Section title={t('bookings.form.party')}>
       <ChipGroup role="radiogroup" label={t('bookings.form.party')}>
@@ -24,4 +25,4 @@ export function PartyField({form}) {
       </ChipGroup>
     </Section>
   );
-}
+});

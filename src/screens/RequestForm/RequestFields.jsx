@@ -1,8 +1,10 @@
 import {replacementRefusal} from '@ongi/rules/bookings/request';
 import {offerRefusal} from '@ongi/rules/bookings/slots';
 import {formatInstant} from '@ongi/rules/format';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Band} from '../../components/layout/Band.jsx';
+import {BelowFold} from '../../components/layout/BelowFold.jsx';
 import {Stack} from '../../components/layout/Layout.jsx';
 import {ProgramPreview} from '../../components/places/ProgramPreview.jsx';
 import {ScrollBody} from '../../components/screen/Screen.jsx';
@@ -23,7 +25,12 @@ import {useReveal} from './useReveal.js';
 // With its summary, the bar above the keyboard is taller than other screens'.
 const SEND_BAR_CLEARANCE = 168;
 
-export function RequestFields({place, programId, original, onOutdated}) {
+export const RequestFields = memo(function FieldsOfRequest({
+  place,
+  programId,
+  original,
+  onOutdated,
+}) {
   const {t} = useTranslation();
   const now = useServerNow();
   const [hint, showHint] = useHint();
@@ -35,7 +42,7 @@ export function RequestFields({place, programId, original, onOutdated}) {
     onOutdated,
   });
   const program = place.programs.find(({id}) => id === programId);
-  const offer = {place, program, now};
+  const offer = useMemo(() => ({place, program, now}), [place, program, now]);
   const refusal =
     offerRefusal(offer) ?? (original && replacementRefusal(offer, original));
 
@@ -76,12 +83,18 @@ export function RequestFields({place, programId, original, onOutdated}) {
           onTimesShown={reveal}
         />
         <TimeWarnings form={form} program={program} outlook={outlook} />
-        <PartyField form={form} />
-        <PersonalFields form={form} place={place} />
-        <BeforeSending form={form} offer={offer} outlook={outlook} />
+        <BelowFold>
+          <PartyField control={form.control} />
+          <PersonalFields form={form} place={place} />
+          <BeforeSending
+            control={form.control}
+            offer={offer}
+            outlook={outlook.text}
+          />
+        </BelowFold>
       </ScrollBody>
       <SendBar form={form} hint={hint} refusal={refusal} />
       {leaveQuestion}
     </>
   );
-}
+});

@@ -2,7 +2,7 @@ import {toggleDate, toggleSlot} from '@ongi/rules/bookings/draft';
 import {MAX_SLOTS_PER_DATE} from '@ongi/rules/bookings/limits';
 import {bookableDates, offeredSlots} from '@ongi/rules/bookings/slots';
 import {formatDate} from '@ongi/rules/format';
-import {useRef} from 'react';
+import {useMemo, useRef} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -51,6 +51,13 @@ export function TimeFields({form, offer, onHint, onTimesShown}) {
   const {t} = useTranslation();
   const {field} = useController({control: form.control, name: 'options'});
   const justPicked = useRef(null);
+  const dates = useMemo(
+    () => ({
+      ...bookableDates(offer),
+      isEnabled: date => offeredSlots(offer, date).length > 0,
+    }),
+    [offer],
+  );
 
   function take({options, hint}) {
     onHint(hint);
@@ -73,9 +80,8 @@ export function TimeFields({form, offer, onHint, onTimesShown}) {
         title={t('bookings.form.dates')}
         hint={t('bookings.form.datesHint')}>
         <Calendar
-          {...bookableDates(offer)}
+          {...dates}
           selected={field.value.map(({date}) => date)}
-          isEnabled={date => offeredSlots(offer, date).length > 0}
           onPress={pressDate}
         />
       </Section>

@@ -9,5 +9,5 @@ export function useHint() {
     const timer = shown.hint && setTimeout(() => setShown({}), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [shown]);
-  return [shown.hint, hint => setShown({hint})];
+  return [shown.hint, hint => (hint || shown.hint) && setShown({hint})];
 }

@@ -4,7 +4,9 @@ import {useGoToTab} from '../../components/screen/navigation.js';
 import {Screen} from '../../components/screen/Screen.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {Loaded} from '../../components/states/Loaded.jsx';
+import {useSavedPlacesQuery} from '../../store/places.js';
 import {usePosition} from '../../store/position.js';
+import {useUser} from '../../store/session.js';
 import {GridSkeleton, PlaceGrid} from '../Discover/PlaceGrid.jsx';
 import {useSaving} from './useSaving.js';
 
@@ -26,7 +28,8 @@ function NothingSaved() {
 
 export default function SavedPlaces() {
   const {t} = useTranslation();
-  const {query, savedIds, setSaved} = useSaving();
+  const query = useSavedPlacesQuery(undefined, {skip: !useUser()});
+  const {savedIds, setSaved} = useSaving();
   const {position} = usePosition();
   return (
     <Screen wide title={t('discover.saved.title')}>

@@ -7,12 +7,18 @@ import {
 } from '../../store/places.js';
 import {useUser} from '../../store/session.js';
 
+// Lists of cards use this hook, and must not render again at each fetch.
+const selectCards = ({currentData}) => ({cards: currentData?.items});
+
 /** Gives `savedIds` and `setSaved(card, saved)`, which first asks for a sign-in if it must. */
 export function useSaving() {
   const navigation = useNavigation();
   const toast = useToast();
   const isSignedIn = Boolean(useUser());
-  const query = useSavedPlacesQuery(undefined, {skip: !isSignedIn});
+  const {cards} = useSavedPlacesQuery(undefined, {
+    skip: !isSignedIn,
+    selectFromResult: selectCards,
+  });
   const [send] = useSetPlaceSavedMutation();
   const awaitingSignIn = useRef(null);
 
@@ -41,7 +47,6 @@ export function useSaving() {
     return navigation.addListener('focus', forget);
   }, [isSignedIn, navigation, setSaved]);
 
-  const cards = query.currentData?.items;
   const savedIds = useMemo(() => new Set(cards?.map(({id}) => id)), [cards]);
-  return {query, savedIds, setSaved};
+  return {savedIds, setSaved};
 }
