@@ -4,6 +4,7 @@ import {readFile} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../../server/main.js', import.meta.url));
+const HEAP_LIMITS = '--max-semi-space-size=8 --max-old-space-size=512';
 
 /** What finds programs and PostgreSQL. Real settings in the shell must not get through. */
 export const shellEnvironment = Object.fromEntries(
@@ -15,7 +16,13 @@ export const shellEnvironment = Object.fromEntries(
 /** Runs what `npm start` runs. `listening` gives its address, or null if it ends first. */
 export function spawnServer(environment) {
   const child = spawn(process.execPath, [MAIN], {
-    env: {...shellEnvironment, MALLOC_ARENA_MAX: 2, PORT: 0, ...environment},
+    env: {
+      ...shellEnvironment,
+      MALLOC_ARENA_MAX: 2,
+      PORT: 0,
+      ...environment,
+      NODE_OPTIONS: `${HEAP_LIMITS} ${environment?.NODE_OPTIONS ?? ''}`,
+    },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const takeAlong = () => child.kill('SIGKILL');

@@ -8,7 +8,6 @@ import {raw, sql} from '../database/sql.js';
 
 const FIELDS = [
   'id',
-  'seq',
   'code',
   'travelerId',
   'placeId',
@@ -37,7 +36,7 @@ const INSTANTS = ['confirmedStart', 'createdAt', 'updatedAt'];
 
 const columnOf = field => `b.${snakeCase(field)}`;
 
-export const bookingColumns = raw(FIELDS.map(columnOf).join());
+export const bookingColumns = raw(['seq', ...FIELDS].map(columnOf).join());
 
 const inIsoForm = column =>
   `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -48,6 +47,9 @@ const columnsAsFields = raw(
     return `${INSTANTS.includes(field) ? inIsoForm(column) : column} as "${field}"`;
   }).join(),
 );
+
+/** The text of a JSON object with a booking's stored fields. */
+export const bookingJson = sql`(select to_json(fields)::text from (select ${columnsAsFields}) fields)`;
 
 /**
  * A request whose last slot has started, and whose lapse is not stored yet.
@@ -74,14 +76,6 @@ export const findBooking = async (db, id, scope) =>
       sql`select ${bookingColumns} from bookings b where b.id = ${id} and ${scope}`,
     ),
   );
-
-/** They come as one JSON value, which takes half as long to read as its hundreds of fields. */
-export async function newestBookings(db, scope, count) {
-  const {bookings} = await db.one(sql`
-    select coalesce(json_agg(newest order by seq desc), '[]') as bookings
-    from (select ${columnsAsFields} from bookings b where ${scope} order by b.seq desc limit ${count}) newest`);
-  return bookings;
-}
 
 /** A booking as the API gives it. */
 export async function presentBooking({catalog, clock}, booking) {

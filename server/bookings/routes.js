@@ -4,20 +4,13 @@ import {
 } from '@ongi/rules/bookings/schemas';
 import {STATUSES} from '@ongi/rules/bookings/vocabulary';
 import {choice} from '@ongi/rules/fields';
-import {sql, when} from '../database/sql.js';
 import {idParams} from '../http/input.js';
-import {pageOf, pageQuery, sortKey} from '../http/paging.js';
+import {pageQuery, sortKey} from '../http/paging.js';
 import {placeDetail} from '../places/detail.js';
 import {changeBooking} from './changes.js';
-import {withHistories, withHistory} from './history.js';
-import {
-  findBooking,
-  hasStatus,
-  newestBookings,
-  ownedBy,
-  presentBooking,
-  presentPage,
-} from './records.js';
+import {withHistory} from './history.js';
+import {bookingListJson} from './list.js';
+import {findBooking, ownedBy, presentBooking} from './records.js';
 import {requestBooking} from './requests.js';
 import {retryHeaders, writeOnce} from './retries.js';
 
@@ -50,18 +43,10 @@ export default async function bookingRoutes(app) {
         history: choice(['true', 'false']).optional(),
       }),
     },
-    async handler({user, query: {status, history, cursor, limit}}) {
-      const scope = sql`${ownedBy(user)}
-        ${when(status, sql`and ${hasStatus(status, app.clock.now())}`)}
-        ${when(cursor, sql`and b.seq < ${cursor?.[0]}`)}`;
-      const rows = await newestBookings(app.db, scope, limit + 1);
-      const page = await presentPage(
-        app,
-        pageOf(rows, limit, ({seq}) => [String(seq)]),
-      );
-      return history === 'true'
-        ? {...page, items: await withHistories(app, page.items)}
-        : page;
+    async handler({user, query}, reply) {
+      const json = await bookingListJson(app, user, query);
+      reply.type('application/json; charset=utf-8');
+      return Buffer.from(json);
     },
   });
 

@@ -2,7 +2,8 @@ import {oncePer} from '@ongi/rules/oncePer';
 import DataLoader from 'dataloader';
 import {DatabaseUnavailable} from './database.js';
 
-const options = {cache: false, maxBatchSize: 50, batchScheduleFn: setImmediate};
+// In larger batches, this process and PostgreSQL would only ever work by turns.
+const options = {cache: false, maxBatchSize: 16, batchScheduleFn: setImmediate};
 
 /**
  * Makes `(db, item) => result` out of `run(db, items)`, one statement that gives a
