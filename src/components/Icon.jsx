@@ -1,8 +1,14 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {palette} from '../theme.js';
 
 /** Write an icon's name whole: the browser build keeps only the names it finds. */
-export function Icon({name, size = 20, color = 'heading', style}) {
+export const Icon = memo(function ThemedIcon({
+  name,
+  size = 20,
+  color = 'heading',
+  style,
+}) {
   return (
     <MaterialDesignIcons
       aria-hidden
@@ -12,4 +18,4 @@ export function Icon({name, size = 20, color = 'heading', style}) {
       style={style}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {palette, textStyles, weights} from '../theme.js';
 
@@ -7,7 +8,7 @@ export const MAX_TEXT_SCALE = 2;
 const colorOfVariant = {prose: 'prose', caption: 'caption', eyebrow: 'eyebrow'};
 
 /** `variant`, `weight` and `color` are names from the theme; `heading` is a level. */
-export function Text({
+export const Text = memo(function ThemedText({
   variant = 'prose',
   color = colorOfVariant[variant] ?? 'heading',
   weight,
@@ -32,7 +33,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const variants = StyleSheet.create(textStyles);
 const faces = StyleSheet.create(weights);

@@ -34,16 +34,15 @@ const DayButton = memo(function ButtonOfDay({
       disabled={!enabled}
       onPress={() => onPress(dateString)}
       style={styles.day}>
-      <View style={[styles.disc, checked && styles.checked]}>
-        <Text
-          variant="large"
-          weight={enabled ? 'medium' : 'regular'}
-          color={checked ? 'page' : restingColor}
-          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-          style={!enabled && styles.struck}>
-          {day}
-        </Text>
-      </View>
+      {checked && <View style={styles.disc} />}
+      <Text
+        variant="large"
+        weight={enabled ? 'medium' : 'regular'}
+        color={checked ? 'page' : restingColor}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={!enabled && styles.struck}>
+        {day}
+      </Text>
     </Tappable>
   );
 });
@@ -155,12 +154,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   disc: {
+    position: 'absolute',
     width: 38,
     height: 38,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.round,
+    backgroundColor: palette.brand,
   },
-  checked: {backgroundColor: palette.brand},
   struck: {textDecorationLine: 'line-through'},
 });

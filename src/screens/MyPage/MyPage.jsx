@@ -48,13 +48,18 @@ function HelpGroup() {
   );
 }
 
+/** Each visit picks up what was changed on another device, without rendering the page again. */
+function FreshProfile() {
+  useProfileQuery(undefined, {skip: !useIsFocused()});
+  return null;
+}
+
 function SignedIn({user}) {
   const {t} = useTranslation();
-  // Each visit picks up what was changed on another device.
-  useProfileQuery(undefined, {skip: !useIsFocused()});
   const methods = user.methods.map(method => t(`account.methods.${method}`));
   return (
     <ScrollBody>
+      <FreshProfile />
       <ProfileCard user={user} />
       {user.role === 'traveler' && (
         <Group name="activity">

@@ -1,6 +1,7 @@
 import {needsConsent, togglePreference} from '@ongi/rules/bookings/draft';
 import {MAX_NOTE_LENGTH} from '@ongi/rules/bookings/limits';
 import {PREFERENCE_GROUPS} from '@ongi/rules/bookings/vocabulary';
+import {memo} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipGroup} from '../../components/controls/Chip.jsx';
@@ -11,9 +12,9 @@ import {FoldingSection} from '../../components/layout/Section.jsx';
 import {Notice} from '../../components/states/Notice.jsx';
 import {Text} from '../../components/Text.jsx';
 
-function Preferences({form, place}) {
+const Preferences = memo(function ChipsOfPreferences({control, place}) {
   const {t} = useTranslation();
-  const {field} = useController({control: form.control, name: 'preferences'});
+  const {field} = useController({control, name: 'preferences'});
   const labelOf = key => t(`terms.preferences.${key}`);
   const isUnsuitable =
     field.value.includes('pregnant') && place.facts.pregnancy === 'unsuitable';
@@ -51,7 +52,7 @@ function Preferences({form, place}) {
       ))}
     </FoldingSection>
   );
-}
+});
 
 function Consent({form}) {
   const {t} = useTranslation();
@@ -73,7 +74,7 @@ export function PersonalFields({form, place}) {
   const {t} = useTranslation();
   return (
     <>
-      <Preferences form={form} place={place} />
+      <Preferences control={form.control} place={place} />
       <Stack padded>
         <FormField
           form={form}
