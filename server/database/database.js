@@ -22,6 +22,10 @@ types.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY));
 const statementNames = new Map();
 
 function statementName(text) {
+  // The right plan for a search depends on what is sought, so it is never kept.
+  if (text.includes(' ilike ')) {
+    return undefined;
+  }
   if (
     !statementNames.has(text) &&
     statementNames.size < MAX_PREPARED_STATEMENTS
