@@ -23,10 +23,11 @@ create index on bookings (code);
 create index on bookings (status, seq) where status in ('request', 'confirmed');
 create index on bookings using brin (created_at) with (autosummarize = on);
 
--- Search anywhere within a name or an address.
+-- Search anywhere within a name or an address. With fast updates, new rows would
+-- wait in an unsorted list, and PostgreSQL would shun the index until a vacuum.
 create extension if not exists pg_trgm;
-create index on users using gin (display_name gin_trgm_ops, email gin_trgm_ops);
-create index on programs using gin (title gin_trgm_ops, title_ko gin_trgm_ops);
+create index on users using gin (display_name gin_trgm_ops, email gin_trgm_ops) with (fastupdate = off);
+create index on programs using gin (title gin_trgm_ops, title_ko gin_trgm_ops) with (fastupdate = off);
 create index on places using gin (
   name gin_trgm_ops, name_ko gin_trgm_ops, area gin_trgm_ops, ref gin_trgm_ops
-);
+) with (fastupdate = off);
