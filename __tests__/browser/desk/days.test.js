@@ -7,11 +7,10 @@ import {
   shown,
   tap,
 } from '../../support/browser.js';
-import {daily} from '../../support/fixtures.js';
+import {at, daily} from '../../support/fixtures.js';
 
 const {server, open} = await appForThisFile();
 
-const at = (date, ...slots) => ({options: [{date, slots}]});
 const row = (page, name) => page.getByRole('button', {name});
 const travelerSees = ({traveler}, {id}) =>
   server.succeed('GET', `/bookings/${id}`, {as: traveler});

@@ -9,10 +9,10 @@ import {
   SMALL_PHONE,
   tap,
 } from '../../support/browser.js';
+import {at} from '../../support/fixtures.js';
 
 const {server, open} = await appForThisFile();
 
-const at = (date, ...slots) => ({options: [{date, slots}]});
 const row = (page, name) => page.getByRole('button', {name});
 const focused = page => page.locator(':focus');
 const travelerSees = ({traveler}, {id}) =>
