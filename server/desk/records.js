@@ -12,10 +12,10 @@ export const selectDeskBookings = sql`
       where b.status = 'confirmed' and booking_id = b.id and kind = 'message'
       order by id desc limit 1) as last_message`;
 
-export const placeHasStaff = sql`exists (select from users where place_id = b.place_id)`;
+const placeHasStaff = sql`exists (select from users where place_id = b.place_id)`;
 
 /** Staff reach their own place's bookings, and curators any. */
-export const reachableBy = user =>
+const reachableBy = user =>
   user.role === 'curator' ? sql`true` : sql`b.place_id = ${user.placeId}`;
 
 export const findDeskBooking = async (db, id, user) =>

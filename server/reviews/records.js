@@ -17,7 +17,7 @@ export const placeColumn = sql`, (
   select json_build_object('id', id, 'name', name, 'photo', photos[1])
   from places where id = r.place_id) as place`;
 
-export const reviewForAnyone = row => ({
+const reviewForAnyone = row => ({
   id: row.id,
   placeId: row.placeId,
   programId: row.programId,
