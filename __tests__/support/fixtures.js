@@ -8,9 +8,6 @@ import {insertPlace, insertProgram} from '../../server/places/records.js';
 export const daily = (open, close) =>
   Object.fromEntries(WEEKDAYS.map(day => [day, [open, close]]));
 
-/** The fields of a request for some slots of one date. */
-export const at = (date, ...slots) => ({options: [{date, slots}]});
-
 /** Makers of test records. Each takes the fields that its test cares about. */
 export function createFixtures({app, clock, call}) {
   let users = 0;

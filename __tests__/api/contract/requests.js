@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import {MAX_OPEN_REQUESTS} from '@ongi/rules/bookings/limits';
 import {addDays} from '@ongi/rules/time';
+import {on} from '../../support/bookings.js';
 import {DATE, idsOf, refused, refusedField, UNKNOWN_ID} from './world.js';
-
-const on = (date, ...slots) => ({options: [{date, slots}]});
 
 export const requestCases = {
   async 'a request keeps its terms and shows only to its traveler'({

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {on} from '../../support/bookings.js';
 import {
   appForThisFile,
   assertAccessible,
@@ -7,7 +8,7 @@ import {
   shown,
   tap,
 } from '../../support/browser.js';
-import {at, daily} from '../../support/fixtures.js';
+import {daily} from '../../support/fixtures.js';
 
 const {server, open} = await appForThisFile();
 
@@ -26,7 +27,7 @@ test('Today finds a guest, and offers complete and no-show only from the start',
   const missed = await server.addConfirmedBooking(absent);
   const later = await server.addConfirmedBooking(
     await guest('Sofia Rossi'),
-    at('2027-03-16', '18:00'),
+    on('2027-03-16', '18:00'),
   );
   server.clock.set('2027-03-16T11:00+09:00');
   const page = await open('today', {as: scene.staff});
@@ -35,7 +36,8 @@ test('Today finds a guest, and offers complete and no-show only from the start',
   await assertAccessible(page);
 
   const asked = page.waitForRequest(/search=/);
-  await page.clock.pauseAt(Date.now() + 1000);
+  // A clock can only be paused at a time that is still ahead.
+  await page.clock.pauseAt(Date.now() + 10_000);
   await search.pressSequentially(later.code.toLowerCase());
   await page.clock.resume();
   assert.match((await asked).url(), new RegExp(`search=${later.code}`, 'i'));

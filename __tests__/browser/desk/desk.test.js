@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {on} from '../../support/bookings.js';
 import {
   appForThisFile,
   assertAccessible,
@@ -9,7 +10,6 @@ import {
   SMALL_PHONE,
   tap,
 } from '../../support/browser.js';
-import {at} from '../../support/fixtures.js';
 
 const {server, open} = await appForThisFile();
 
@@ -55,7 +55,7 @@ test('a new request is listed, counted, and confirmed in two taps', async () => 
 
 test('the second slot is confirmed in two taps, and stays picked through a lost connection', async () => {
   const scene = await server.addScene();
-  await server.addConfirmedBooking(scene, at('2027-03-16', '10:30'));
+  await server.addConfirmedBooking(scene, on('2027-03-16', '10:30'));
   const booking = await server.addBooking(scene);
   const page = await open(`inbox/${booking.id}`, {as: scene.staff});
   await see(page, 'Overlaps 10:30–11:30 · 2 guests');
@@ -167,7 +167,7 @@ test('a Korean desk reads no English, problems included', async () => {
   });
   const original = await server.addConfirmedBooking(scene);
   const change = await server.addBooking(scene, {
-    ...at('2027-03-17', '10:00'),
+    ...on('2027-03-17', '10:00'),
     replacesId: original.id,
     preferences: ['pregnant', 'back'],
   });

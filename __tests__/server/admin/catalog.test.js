@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {on} from '../../support/bookings.js';
 import {curatorCalls} from '../../support/curator.js';
 import {daily} from '../../support/fixtures.js';
 import {serverForThisFile} from '../../support/testServer.js';
@@ -143,17 +144,16 @@ test('a search that matches many places still finds all that is theirs', async (
 
 test('an edit names the live bookings that it touches, and cancels none', async () => {
   const scene = await server.addScene();
-  const at = (date, ...slots) => ({options: [{date, slots}]});
   const late = await server.addConfirmedBooking(
     scene,
-    at('2027-03-16', '19:30'),
+    on('2027-03-16', '19:30'),
   );
   const asked = await server.addBooking(
     scene,
-    at('2027-03-23', '11:00', '15:00'),
+    on('2027-03-23', '11:00', '15:00'),
   );
-  const onHoliday = await server.addBooking(scene, at('2027-05-05', '11:00'));
-  await server.addCompletedBooking(scene, at('2027-03-16', '20:00'));
+  const onHoliday = await server.addBooking(scene, on('2027-05-05', '11:00'));
+  await server.addCompletedBooking(scene, on('2027-03-16', '20:00'));
   const live = [late, asked, onHoliday];
 
   const place = `/places/${scene.place.id}`;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {at} from '../../support/fixtures.js';
+import {on} from '../../support/bookings.js';
 import {serverForThisFile} from '../../support/testServer.js';
 import {deskCalls, idsOf} from './deskCalls.js';
 
@@ -17,7 +17,7 @@ test('of two desks that confirm at once, one wins and is named in the history', 
     },
   ];
   for (const date of ['2027-03-16', '2027-03-17', '2027-03-18']) {
-    const booking = await server.addBooking(scene, at(date, '10:00', '15:00'));
+    const booking = await server.addBooking(scene, on(date, '10:00', '15:00'));
     const replies = await Promise.all(
       desks.map(({as, slot}) => answer(as, booking, 'confirm', {date, slot})),
     );
@@ -49,9 +49,9 @@ test('an unanswered request loses each slot as it starts, then reads as lapsed b
   const stuck = await server.addBooking(scene);
   const before = await server.addCompletedBooking(
     scene,
-    at('2027-03-16', '14:00'),
+    on('2027-03-16', '14:00'),
   );
-  const after = await server.addBooking(scene, at('2027-03-20', '10:00'));
+  const after = await server.addBooking(scene, on('2027-03-20', '10:00'));
   const confirmAt = slot =>
     answer(staff, stuck, 'confirm', {date: '2027-03-16', slot});
 
@@ -92,7 +92,7 @@ test('a curator answers for places with no staff, and elsewhere can only cancel'
       {...staffed, program: await server.addProgram(await server.addPlace())},
       fields,
     );
-  const second = await requestUnstaffed(at('2027-03-17', '10:00'));
+  const second = await requestUnstaffed(on('2027-03-17', '10:00'));
   const first = await requestUnstaffed();
   const slot = {date: '2027-03-16', slot: '10:00'};
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {sql} from '../../../server/database/sql.js';
-import {at, daily} from '../../support/fixtures.js';
+import {on} from '../../support/bookings.js';
+import {daily} from '../../support/fixtures.js';
 import {serverForThisFile} from '../../support/testServer.js';
 import {deskCalls, idsOf} from './deskCalls.js';
 
@@ -11,23 +12,23 @@ const {read, answer, walk, group} = deskCalls(server);
 test('New is soonest first, Upcoming has visits to complete on top, and Past is the rest', async () => {
   const scene = await server.addScene();
   const {staff} = scene;
-  const later = await server.addBooking(scene, at('2027-03-20', '10:00'));
-  const sooner = await server.addBooking(scene, at('2027-03-18', '10:00'));
+  const later = await server.addBooking(scene, on('2027-03-20', '10:00'));
+  const sooner = await server.addBooking(scene, on('2027-03-18', '10:00'));
   const tied = await server.addBooking(
     scene,
-    at('2027-03-18', '10:00', '11:00'),
+    on('2027-03-18', '10:00', '11:00'),
   );
   const ahead = await server.addConfirmedBooking(
     scene,
-    at('2027-03-19', '10:00'),
+    on('2027-03-19', '10:00'),
   );
   const due = await server.addConfirmedBooking(
     scene,
-    at('2027-03-11', '10:00'),
+    on('2027-03-11', '10:00'),
   );
   const completed = await server.addCompletedBooking(
     scene,
-    at('2027-03-11', '12:00'),
+    on('2027-03-11', '12:00'),
   );
   const declined = await server.addBooking(scene);
   await answer(staff, declined, 'decline', {reason: 'Fully booked'});
@@ -68,13 +69,13 @@ test("another place's staff get 404, travelers 403 and strangers 401", async () 
 test('a request comes with the visits around its times, but not the one it would replace', async () => {
   const scene = await server.addScene();
   const confirmAt = slot =>
-    server.addConfirmedBooking(scene, at('2027-03-16', slot));
+    server.addConfirmedBooking(scene, on('2027-03-16', slot));
   const long = await server.addConfirmedBooking(
     {
       ...scene,
       program: await server.addProgram(scene.place, {durationMin: 330}),
     },
-    at('2027-03-16', '10:00'),
+    on('2027-03-16', '10:00'),
   );
   await confirmAt('12:30');
   const hourBefore = await confirmAt('13:00');
@@ -83,10 +84,10 @@ test('a request comes with the visits around its times, but not the one it would
   await confirmAt('17:30');
   await server.addConfirmedBooking(
     await server.addScene(),
-    at('2027-03-16', '15:00'),
+    on('2027-03-16', '15:00'),
   );
   const change = await server.addBooking(scene, {
-    ...at('2027-03-16', '15:00'),
+    ...on('2027-03-16', '15:00'),
     replacesId: original.id,
   });
 
@@ -105,13 +106,13 @@ test('Today holds the Korean day with its night, and a search looks ahead', asyn
   });
   const {staff} = scene;
   const confirmAt = (date, slot, traveler = scene.traveler) =>
-    server.addConfirmedBooking({...scene, traveler}, at(date, slot));
+    server.addConfirmedBooking({...scene, traveler}, on(date, slot));
   await confirmAt('2027-03-15', '23:30');
   const night = await confirmAt('2027-03-17', '01:00');
   const late = await confirmAt('2027-03-16', '23:30');
   const done = await server.addCompletedBooking(
     scene,
-    at('2027-03-16', '00:00'),
+    on('2027-03-16', '00:00'),
   );
   const tomorrow = await confirmAt(
     '2027-03-17',
