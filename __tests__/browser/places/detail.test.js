@@ -118,6 +118,10 @@ test('photos turn by swipe, button and key, and open on the whole screen', async
       assert.equal((await slide.boundingBox()).x, x);
     });
   await slideIsAt(1, PHONE.width);
+  await page.setViewportSize({...PHONE, width: 600});
+  await slideIsAt(1, 600);
+  await page.setViewportSize(PHONE);
+  await slideIsAt(1, PHONE.width);
   await page.getByRole('button', {name: 'Next photo'}).press('Enter');
   await slideIsAt(1, 0);
 

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {palette, size, space} from '../../theme.js';
 import {DiscButton} from '../controls/DiscButton.jsx';
 import {lazyPart} from '../states/lazyPart.jsx';
@@ -13,6 +13,8 @@ export function PhotoPager({contentFit, style, children, ...props}) {
   const {t} = useTranslation();
   const {photos, index, onIndexChange} = props;
   const total = photos.length;
+  // The carousel keeps its slides where they were, so a new width gets a new one.
+  const {width} = useWindowDimensions();
   // A still photo stands in until the slides have it too, so nothing flickers.
   const [slidesReady, setSlidesReady] = useState(false);
   const showSlides = () => setSlidesReady(true);
@@ -36,6 +38,7 @@ export function PhotoPager({contentFit, style, children, ...props}) {
         {!slidesReady && renderPhoto(index)}
         <View style={[StyleSheet.absoluteFill, !slidesReady && styles.unseen]}>
           <Slides
+            key={width}
             {...props}
             renderPhoto={at =>
               renderPhoto(at, at === index ? showSlides : undefined)
