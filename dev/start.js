@@ -1,4 +1,5 @@
-import {fileURLToPath} from 'node:url';
+import {homedir} from 'node:os';
+import {join} from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import {createServer} from 'vite';
 import {buildServer} from '../server/buildServer.js';
@@ -15,13 +16,13 @@ import {startStandIns} from './standIns/index.js';
 const HOST = '127.0.0.1';
 const {PORT = '4100', DEV_DATABASE = 'ongi_dev'} = process.env;
 const publicUrl = `http://${HOST}:${PORT}`;
-const pathTo = file => fileURLToPath(new URL(file, import.meta.url));
 
 async function startApi(standIns) {
   const settings = readSettings({
     SECRET: 'for local development only, never for production',
     PUBLIC_URL: publicUrl,
-    PHOTO_DIR: pathTo(`../.cache/photos/${DEV_DATABASE}`),
+    // The database outlives a clone, so its photos must too.
+    PHOTO_DIR: join(homedir(), '.cache', 'ongi', DEV_DATABASE),
     MAP_TILES: process.env.MAP_TILES,
     LOG_LEVEL: 'warn',
     DATABASE_URL: await ensureDatabase(DEV_DATABASE),
@@ -40,7 +41,7 @@ async function startApi(standIns) {
 /** Vite serves the app and passes the rest on, so both share one address. */
 async function startBrowserApp(apiUrl) {
   const vite = await createServer({
-    configFile: pathTo('vite.config.js'),
+    configFile: join(import.meta.dirname, 'vite.config.js'),
     plugins: [standInPage()],
     server: {
       host: HOST,
