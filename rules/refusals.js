@@ -1,3 +1,5 @@
+import {formatNumber} from './format.js';
+
 /** A "no" meant for the user: the server sends it, and the API client throws it. */
 export class Refusal extends Error {
   /** `details` join the reply's body, as `fields` does. */
@@ -60,8 +62,8 @@ export const fieldProblems = {
   notATime: 'Enter a time as HH:mm',
   notAnEmail: 'Enter an e-mail address like name@example.com',
   tooShort: min => `Use at least ${min} characters`,
-  tooLong: max => `Use at most ${max.toLocaleString('en-US')} characters`,
+  tooLong: max => `Use at most ${formatNumber(max)} characters`,
   tooManyItems: max => `Add at most ${max}`,
   outOfRange: (min, max) =>
-    `Enter a whole number from ${min} to ${max.toLocaleString('en-US')}`,
+    `Enter a whole number from ${min} to ${formatNumber(max)}`,
 };

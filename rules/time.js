@@ -13,6 +13,9 @@ const KOREA_OFFSET_HOURS = 9;
 
 export const millisOf = instant => new Date(instant).getTime();
 
+export const addMillis = (instant, millis) =>
+  new Date(millisOf(instant) + millis);
+
 const inKorea = instant =>
   moment.utc(millisOf(instant)).utcOffset(KOREA_OFFSET_HOURS);
 

@@ -56,6 +56,14 @@ const gridsOf = oncePer(() => ({}));
 const gridMinutes = (offer, date) =>
   (gridsOf(offer)[date] ??= layOutGrid(offer, date));
 
+/** Today and each later date that is not too far ahead to request. */
+export function datesAhead(now) {
+  const today = koreaDate(now);
+  return Array.from({length: MAX_DAYS_AHEAD + 1}, (_, days) =>
+    addDays(today, days),
+  );
+}
+
 const isTooFar = (date, now) =>
   instantOf(date) - MAX_DAYS_AHEAD * DAY_MS > millisOf(now);
 
@@ -75,10 +83,8 @@ export function offeredSlots(offer, date) {
 
 /** The `first` and `last` dates of the calendar, and the earliest that has a slot. */
 export function bookableDates(offer) {
-  const first = koreaDate(offer.now);
-  const dates = Array.from({length: MAX_DAYS_AHEAD + 1}, (_, days) =>
-    addDays(first, days),
-  );
+  const dates = datesAhead(offer.now);
+  const [first] = dates;
   const opensOn = dates.find(date => offeredSlots(offer, date).length > 0);
   return {first, last: dates[MAX_DAYS_AHEAD], opensOn};
 }

@@ -1,6 +1,5 @@
-import {MAX_DAYS_AHEAD} from '../bookings/limits.js';
+import {datesAhead} from '../bookings/slots.js';
 import {
-  addDays,
   DAY_MINUTES,
   instantOf,
   koreaDate,
@@ -11,13 +10,6 @@ import {
   weekdayOf,
 } from '../time.js';
 import {isClosedOn, isExtraClosing, openingsAround} from './hours.js';
-
-function bookableDates(now) {
-  const today = koreaDate(now);
-  return Array.from({length: MAX_DAYS_AHEAD + 1}, (_, days) =>
-    addDays(today, days),
-  );
-}
 
 const minuteOfDay = now => minutesOf(koreaTime(now));
 
@@ -30,7 +22,7 @@ export function openingAt(place, now) {
 }
 
 function nextOpening(place, now) {
-  return bookableDates(now)
+  return datesAhead(now)
     .filter(date => !isClosedOn(place, date))
     .map(date => ({date, slot: place.hours[weekdayOf(date)][0]}))
     .find(({date, slot}) => instantOf(date, slot) > millisOf(now));
@@ -51,6 +43,6 @@ export function openState(place, now) {
 
 /** The bookable dates on which a place is closed although its weekly hours say open. */
 export const upcomingClosures = (place, now) =>
-  bookableDates(now).filter(
+  datesAhead(now).filter(
     date => place.hours?.[weekdayOf(date)] && isExtraClosing(place, date),
   );

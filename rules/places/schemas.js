@@ -13,6 +13,7 @@ import {
 import {fieldProblems} from '../refusals.js';
 import {WEEKDAYS} from '../time.js';
 import {coordinateProblems} from './coordinates.js';
+import {MAX_PRICE_KRW} from './limits.js';
 import {
   CATEGORIES,
   CONCERNS,
@@ -97,7 +98,7 @@ export const programSchema = z.object({
   description: prose,
   includes: bullets.optional(),
   durationMin: wholeNumber({min: 5, max: 1440}).nullish(),
-  priceKrw: wholeNumber({min: 0, max: 100_000_000}).nullish(),
+  priceKrw: wholeNumber({min: 0, max: MAX_PRICE_KRW}).nullish(),
   concerns: set(choice(CONCERNS), {max: CONCERNS.length}).optional(),
   active: z.boolean().optional(),
 });

@@ -1,3 +1,4 @@
+import {formatNumber} from '../format.js';
 import {invalidFields, refusal} from '../refusals.js';
 import {
   MAX_SHEET_COLUMNS,
@@ -12,7 +13,7 @@ export const sheetRefusals = {
     `A file can be at most ${MAX_SHEET_MEGABYTES} MB. Split it in two`,
   ),
   tooManyRows: tooLarge(
-    `A sheet can have at most ${MAX_SHEET_ROWS.toLocaleString('en-US')} rows. Split it in two`,
+    `A sheet can have at most ${formatNumber(MAX_SHEET_ROWS)} rows. Split it in two`,
   ),
   tooManyColumns: tooLarge(
     `A sheet can have at most ${MAX_SHEET_COLUMNS} columns. Delete the ones you do not need`,

@@ -5,7 +5,7 @@ import {CODE_DIGITS, CODE_MINUTES} from '@ongi/rules/accounts/limits';
 import {accountProblems} from '@ongi/rules/accounts/refusals';
 import {languageOf} from '@ongi/rules/accounts/roles';
 import {invalidFields} from '@ongi/rules/refusals';
-import {millisOf, MINUTE_MS} from '@ongi/rules/time';
+import {addMillis, MINUTE_MS} from '@ongi/rules/time';
 import {sql} from '../database/sql.js';
 import {enqueue} from '../jobs/queue.js';
 import {addressTakenLetter, codeLetter} from './letters.js';
@@ -34,7 +34,7 @@ export async function requestCode(app, ip, wanted) {
   ]);
   await rateLimits.spend(LIMITS.codesPerIp, networkOf(ip));
   const sealed = await keyring.seal(wanted);
-  const expiresAt = new Date(millisOf(clock.now()) + CODE_MINUTES * MINUTE_MS);
+  const expiresAt = addMillis(clock.now(), CODE_MINUTES * MINUTE_MS);
   await db.transaction(async tx => {
     const {id} = await tx.one(sql`
       insert into mailed_codes (key, sealed_request, expires_at)

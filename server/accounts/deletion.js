@@ -3,6 +3,7 @@ import {REASONS} from '@ongi/rules/bookings/vocabulary';
 import {Refusal} from '@ongi/rules/refusals';
 import {changeBooking} from '../bookings/changes.js';
 import {bookingColumns, hasStatus, ownedBy} from '../bookings/records.js';
+import {lockName} from '../database/locks.js';
 import {sql} from '../database/sql.js';
 import {eraseReviewsOf} from '../reviews/erasure.js';
 import {removeMethod} from './methods.js';
@@ -31,9 +32,7 @@ async function lockEverythingOf(tx, person) {
 }
 
 async function checkAnotherCuratorStays(tx, curator) {
-  await tx.many(
-    sql`select pg_advisory_xact_lock(hashtextextended('a curator leaves', 0))`,
-  );
+  await lockName(tx, 'a curator leaves');
   const other = await tx.one(sql`
     select id from users where role = 'curator' and id <> ${curator.id} limit 1`);
   if (!other) {

@@ -1,5 +1,6 @@
 // A method is `{provider, subject}` with, at will, `passwordHash`,
 // `reportedEmail` and `revocationSecret`. Lock its user before changing one.
+import {lockName} from '../database/locks.js';
 import {assignments, insertion, sql} from '../database/sql.js';
 import {enqueue} from '../jobs/queue.js';
 
@@ -14,8 +15,7 @@ export const findMethod = (db, {provider, subject}) =>
 
 /** Finds a method and locks its user. One that is free stays free for this transaction. */
 export async function claimMethod(tx, {provider, subject}) {
-  await tx.many(sql`
-    select pg_advisory_xact_lock(hashtextextended(${`${provider} ${subject}`}, 0))`);
+  await lockName(tx, `${provider} ${subject}`);
   await tx.many(sql`
     select 1 from users u join sign_in_methods m on m.user_id = u.id
     where m.provider = ${provider} and m.subject = ${subject} for no key update of u`);

@@ -2,7 +2,7 @@ import {hash, randomBytes} from 'node:crypto';
 import {RECENT_SIGN_IN_MINUTES} from '@ongi/rules/accounts/limits';
 import {accountRefusals} from '@ongi/rules/accounts/refusals';
 import {Refusal} from '@ongi/rules/refusals';
-import {DAY_MS, millisOf, MINUTE_MS} from '@ongi/rules/time';
+import {addMillis, DAY_MS, millisOf, MINUTE_MS} from '@ongi/rules/time';
 import {batched} from '../database/batches.js';
 import {sql} from '../database/sql.js';
 
@@ -11,14 +11,13 @@ export const SESSION_IDLE_MS = 180 * DAY_MS;
 
 const newToken = () => randomBytes(32).toString('base64url');
 const hashOf = token => hash('sha256', token, 'buffer');
-const after = (now, millis) => new Date(millisOf(now) + millis);
 
 async function issueTokens(db, {sessionId, parentHash = null, now}) {
   const tokens = {accessToken: newToken(), refreshToken: newToken()};
   await db.many(sql`
     with access as (
       insert into access_tokens (hash, session_id, expires_at)
-      values (${hashOf(tokens.accessToken)}, ${sessionId}, ${after(now, ACCESS_TOKEN_MS)})
+      values (${hashOf(tokens.accessToken)}, ${sessionId}, ${addMillis(now, ACCESS_TOKEN_MS)})
     )
     insert into refresh_tokens (hash, session_id, parent_hash)
     values (${hashOf(tokens.refreshToken)}, ${sessionId}, ${parentHash})`);
@@ -29,7 +28,7 @@ export async function startSession({db, clock}, userId) {
   const now = clock.now();
   const {id} = await db.one(sql`
     insert into sessions (user_id, signed_in_at, expires_at)
-    values (${userId}, ${now}, ${after(now, SESSION_IDLE_MS)})
+    values (${userId}, ${now}, ${addMillis(now, SESSION_IDLE_MS)})
     returning id`);
   return issueTokens(db, {sessionId: id, now});
 }
@@ -46,7 +45,7 @@ export const renewSession = ({db, clock}, refreshToken) =>
     const session = await tx.one(sql`
       update sessions s set
         last_used_refresh_hash = t.hash,
-        expires_at = ${after(now, SESSION_IDLE_MS)}
+        expires_at = ${addMillis(now, SESSION_IDLE_MS)}
       from refresh_tokens t
       where t.hash = ${tokenHash} and s.id = t.session_id and s.expires_at > ${now}
         and coalesce(s.last_used_refresh_hash, t.hash) in (t.hash, t.parent_hash)
@@ -105,7 +104,10 @@ export const markSignedInAgain = ({db, clock}, sessionId) =>
 
 /** A route's `preHandler`, for changes that an unattended phone must not allow. */
 export async function requireRecentSignIn({server, user}) {
-  const goodUntil = after(user.signedInAt, RECENT_SIGN_IN_MINUTES * MINUTE_MS);
+  const goodUntil = addMillis(
+    user.signedInAt,
+    RECENT_SIGN_IN_MINUTES * MINUTE_MS,
+  );
   if (server.clock.now() > goodUntil) {
     throw new Refusal(accountRefusals.signInAgain);
   }

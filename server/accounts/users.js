@@ -1,4 +1,5 @@
 import {Refusal, refusals} from '@ongi/rules/refusals';
+import {lockUserRow} from '../database/locks.js';
 import {insertion, sql} from '../database/sql.js';
 
 /** A profile as the API gives it to its owner. */
@@ -14,7 +15,7 @@ export const findUser = (db, id) =>
 
 /** Every change to an account starts here, so changes and deletion take turns. */
 export async function lockUser(tx, id) {
-  await tx.many(sql`select 1 from users where id = ${id} for no key update`);
+  await lockUserRow(tx, id);
   const user = await findUser(tx, id);
   if (!user) {
     throw new Refusal(refusals.signedOut);

@@ -2,6 +2,7 @@ import {hash, randomUUID} from 'node:crypto';
 import {adminProblems, adminRefusals} from '@ongi/rules/admin/refusals';
 import {wholeNumber} from '@ongi/rules/fields';
 import {found, invalidFields, Refusal} from '@ongi/rules/refusals';
+import {lockName} from '../database/locks.js';
 import {assignments, raw, sql} from '../database/sql.js';
 
 const REF_CONSTRAINTS = ['places_ref_key', 'programs_place_id_ref_key'];
@@ -43,7 +44,7 @@ export async function claimNewId(tx, table, {user, headers, body}) {
     /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
     '$1-$2-4$3-8$4-$5',
   );
-  await tx.many(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`);
+  await lockName(tx, id);
   return {id, earlier: await lockRow(tx, table, id)};
 }
 

@@ -1,5 +1,5 @@
 import {Refusal, refusals} from '@ongi/rules/refusals';
-import {millisOf} from '@ongi/rules/time';
+import {addMillis, millisOf} from '@ongi/rules/time';
 import {sql} from '../database/sql.js';
 
 /** Counts in the database, so a limit holds across servers. */
@@ -14,7 +14,7 @@ export function createRateLimits({db, clock, keyring, sweeps}) {
       const now = clock.now();
       const {spent, resetsAt} = await db.one(sql`
         insert into rate_limits as held (key, spent, resets_at)
-        values (${keyring.digest(name, subject)}, 1, ${new Date(millisOf(now) + windowMs)})
+        values (${keyring.digest(name, subject)}, 1, ${addMillis(now, windowMs)})
         on conflict (key) do update set
           spent = case when held.resets_at > ${now} then held.spent + 1 else 1 end,
           resets_at = case when held.resets_at > ${now} then held.resets_at else excluded.resets_at end

@@ -1,7 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import {photoUrlOf} from '@ongi/rules/photos';
 import {invalidFields} from '@ongi/rules/refusals';
-import {DAY_MS, millisOf} from '@ongi/rules/time';
+import {addMillis, DAY_MS} from '@ongi/rules/time';
 import {insertion, sql} from '../database/sql.js';
 import {writePhotoFiles} from './files.js';
 import {renderPhoto} from './images.js';
@@ -12,7 +12,7 @@ export async function storePhoto({db, clock, settings}, bytes, uploaderId) {
   const {placeholder, ...files} = await renderPhoto(bytes);
   const id = randomBytes(16).toString('hex');
   const url = photoUrlOf({id, placeholder});
-  const heldUntil = new Date(millisOf(clock.now()) + DAY_MS);
+  const heldUntil = addMillis(clock.now(), DAY_MS);
   // Null when the account was deleted while its upload waited.
   const uploader = sql`(select id from users where id = ${uploaderId} for key share)`;
   // The row comes first, so that the sweep also finds what a failed write leaves.

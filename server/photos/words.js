@@ -1,3 +1,4 @@
+import {formatNumber} from '@ongi/rules/format';
 import {MAX_PHOTO_BYTES} from '@ongi/rules/photos';
 import {refusal, refusals} from '@ongi/rules/refusals';
 
@@ -22,7 +23,7 @@ export const photoProblems = {
   tooManyPixels: max =>
     `This photo has more than ${max / 1e6} megapixels. Pick a smaller one`,
   tooLong: max =>
-    `This photo is more than ${max.toLocaleString('en-US')} pixels long. Pick a smaller one`,
+    `This photo is more than ${formatNumber(max)} pixels long. Pick a smaller one`,
   tooHeavy: max =>
     `WebP, progressive and 16-bit files can have up to ${max / 1e6} megapixels. Save this one as a plain JPEG`,
   notAttachable:

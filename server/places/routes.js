@@ -1,6 +1,6 @@
 import {choice, date, id, set, text, wholeNumber, z} from '@ongi/rules/fields';
 import {compareRanks, rankPlaces, SORTS} from '@ongi/rules/places/filter';
-import {MAX_SEARCH_LENGTH} from '@ongi/rules/places/limits';
+import {MAX_PRICE_KRW, MAX_SEARCH_LENGTH} from '@ongi/rules/places/limits';
 import {CATEGORIES, CONCERNS} from '@ongi/rules/places/vocabulary';
 import {found} from '@ongi/rules/refusals';
 import {idParams} from '../http/input.js';
@@ -23,7 +23,7 @@ const listQuery = pageQuery(z.number(), z.number(), id).extend({
   category: repeatable(choice(CATEGORIES)),
   area: repeatable(text({max: 80})),
   maxPriceKrw: z
-    .preprocess(Number, wholeNumber({min: 0, max: 100_000_000}))
+    .preprocess(Number, wholeNumber({min: 0, max: MAX_PRICE_KRW}))
     .optional(),
   openOn: date.optional(),
   // A traveler's position never leaves the phone.

@@ -1,6 +1,7 @@
 import {oncePer} from '@ongi/rules/oncePer';
 import {MAX_SAVED_PLACES} from '@ongi/rules/places/limits';
 import {found, Refusal, refusal} from '@ongi/rules/refusals';
+import {lockUserRow} from '../database/locks.js';
 import {sql, when} from '../database/sql.js';
 import {idParams} from '../http/input.js';
 import {pageOf, pageQuery, sortKey} from '../http/paging.js';
@@ -21,11 +22,7 @@ const indexById = oncePer(cards => new Map(cards.map(card => [card.id, card])));
 const savePlace = (db, user, placeId) =>
   db.transaction(async tx => {
     // Parallel saves take turns, so that they cannot pass the limit together.
-    found(
-      await tx.one(
-        sql`select 1 from users where id = ${user.id} for no key update`,
-      ),
-    );
+    found(await lockUserRow(tx, user.id));
     const {others} = await tx.one(sql`
       select count(*)::int as others from ${savedBy(user)} and p.id <> ${placeId}`);
     if (others >= MAX_SAVED_PLACES) {

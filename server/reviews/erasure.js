@@ -1,11 +1,11 @@
+import {lockUserRow} from '../database/locks.js';
 import {sql} from '../database/sql.js';
 import {releaseUploadsOf} from '../photos/clearing.js';
-import {lockUser} from './locks.js';
 import {recalculateRating} from './ratings.js';
 
 /** Removes a person's reviews and uploads. Gives the ids of the places that changed. */
 export async function eraseReviewsOf(tx, userId) {
-  await lockUser(tx, userId);
+  await lockUserRow(tx, userId);
   const erased = await tx.many(
     sql`delete from reviews where traveler_id = ${userId} returning place_id`,
   );

@@ -5,7 +5,7 @@ import {findPlaces, matchRows} from '@ongi/rules/sheets/matching';
 import {sheetRefusals} from '@ongi/rules/sheets/refusals';
 import {NAME_COLUMNS} from '@ongi/rules/sheets/vocabulary';
 import {explainTakenRef} from '../admin/editing.js';
-import {sql} from '../database/sql.js';
+import {lockName} from '../database/locks.js';
 import {countAffectedBookings} from './affected.js';
 import {loadById, loadIdentities, saveRows} from './records.js';
 
@@ -81,9 +81,7 @@ export const previewSheet = (db, sheet, {now}) =>
 export function saveSheet(db, sheet, {now, plan}) {
   return db
     .transaction(async tx => {
-      await tx.many(
-        sql`select pg_advisory_xact_lock(hashtextextended('an import is saved', 0))`,
-      );
+      await lockName(tx, 'an import is saved');
       const done = await goThrough(tx, sheet, {now, saves: true});
       if (plan && plan !== done.plan) {
         throw new Refusal(sheetRefusals.stalePreview);

@@ -1,4 +1,4 @@
-import {HOUR_MS, millisOf} from '@ongi/rules/time';
+import {addMillis, HOUR_MS} from '@ongi/rules/time';
 import {SignJWT} from 'jose';
 import {sharedCredential} from './credential.js';
 import {
@@ -31,7 +31,7 @@ async function obtainAccessToken(account, now) {
     .setIssuer(account.client_email)
     .setAudience(account.token_uri)
     .setIssuedAt(now)
-    .setExpirationTime(new Date(millisOf(now) + HOUR_MS))
+    .setExpirationTime(addMillis(now, HOUR_MS))
     .sign(account.private_key);
   const reply = await post(account.token_uri, {
     body: new URLSearchParams({

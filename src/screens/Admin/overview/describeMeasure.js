@@ -1,3 +1,4 @@
+import {formatNumber} from '@ongi/rules/format';
 import {DAY_MINUTES} from '@ongi/rules/time';
 
 function describeWait(t, exactMinutes) {
@@ -12,7 +13,7 @@ function describeWait(t, exactMinutes) {
 }
 
 const describers = {
-  requests: (t, count) => count.toLocaleString('en-US'),
+  requests: (t, count) => formatNumber(count),
   confirmRate: (t, rate) => `${Math.round(rate * 100)}%`,
   answerMinutes: describeWait,
 };
